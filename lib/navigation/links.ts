@@ -1,0 +1,70 @@
+import type { Href } from 'expo-router';
+
+import type { DayQuery, PlanQuery } from '../planner/types';
+import type { ServiceDate } from '../timetable/calendar';
+import { formatLocationKey, type LocationRef } from '../timetable/locationRef';
+
+// Each function builds the link that the matching schema in linkSchemas.ts parses.
+
+function formatDayQuery({ origin, destination, date }: DayQuery) {
+  return { from: formatLocationKey(origin), to: formatLocationKey(destination), date };
+}
+
+function formatPlanQuery(query: PlanQuery) {
+  return { ...formatDayQuery(query), time: String(query.timeMinutes), mode: query.mode };
+}
+
+export function createResultsLink(query: PlanQuery): Href {
+  return { pathname: '/results', params: formatPlanQuery(query) };
+}
+
+export function createItineraryLink(query: PlanQuery, itineraryId: string): Href {
+  return { pathname: '/itinerary', params: { ...formatPlanQuery(query), itineraryId } };
+}
+
+/** `legIndex` is the bus leg whose alighting stop the card shows. */
+export function createDriverCardLink(query: PlanQuery, itineraryId: string, legIndex: number): Href {
+  return {
+    pathname: '/driver',
+    params: { ...formatPlanQuery(query), itineraryId, legIndex: String(legIndex) },
+  };
+}
+
+export function createSavedTripLink(savedTripId: string): Href {
+  return { pathname: '/saved-trip', params: { savedTripId } };
+}
+
+export function createRouteLink(islandId: string, routeId: string): Href {
+  return { pathname: '/routes/detail', params: { islandId, routeId } };
+}
+
+/** Without `date`, the screen shows today. */
+export function createStopLink(islandId: string, stopId: string, date?: ServiceDate): Href {
+  return { pathname: '/stop', params: { islandId, stopId, ...(date && { date }) } };
+}
+
+export function createDayTripsLink(origin: LocationRef, date: ServiceDate): Href {
+  return { pathname: '/day-trips', params: { from: formatLocationKey(origin), date } };
+}
+
+/** Without `backByMinutes`, the return has no deadline. */
+export function createDayTripLink(query: DayQuery, backByMinutes: number | null): Href {
+  const deadline = backByMinutes === null ? {} : { backBy: String(backByMinutes) };
+  return { pathname: '/day-trip', params: { ...formatDayQuery(query), ...deadline } };
+}
+
+export function createIslandMapLink(islandId: string): Href {
+  return { pathname: '/map', params: { subject: 'island', islandId } };
+}
+
+export function createRouteMapLink(islandId: string, routeId: string): Href {
+  return { pathname: '/map', params: { subject: 'route', islandId, routeId } };
+}
+
+export function createStopMapLink(islandId: string, stopId: string): Href {
+  return { pathname: '/map', params: { subject: 'stop', islandId, stopId } };
+}
+
+export function createItineraryMapLink(query: PlanQuery, itineraryId: string): Href {
+  return { pathname: '/map', params: { subject: 'itinerary', ...formatPlanQuery(query), itineraryId } };
+}

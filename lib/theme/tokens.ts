@@ -1,0 +1,41 @@
+import type { TextStyle } from 'react-native';
+
+export const spacing = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32, screenMargin: 20 } as const;
+
+export const radii = { badge: 8, field: 12, button: 16, card: 20, sheet: 24, pill: 999 } as const;
+
+export const MIN_TOUCH_TARGET = 44;
+
+export const fontFamilies = {
+  regular: 'Inter-Regular',
+  medium: 'Inter-Medium',
+  semiBold: 'Inter-SemiBold',
+  bold: 'Inter-Bold',
+  serif: 'PlayfairDisplay-SemiBold',
+} as const;
+
+const serif = { fontFamily: fontFamilies.serif, fontVariant: ['lining-nums'] } satisfies TextStyle;
+
+export const textVariants = {
+  display: { ...serif, fontSize: 32, lineHeight: 38 },
+  title: { ...serif, fontSize: 26, lineHeight: 32 },
+  cardTitle: { ...serif, fontSize: 19, lineHeight: 25 },
+  headline: { fontFamily: fontFamilies.semiBold, fontSize: 22, lineHeight: 28 },
+  subheading: { fontFamily: fontFamilies.semiBold, fontSize: 18, lineHeight: 24 },
+  body: { fontFamily: fontFamilies.regular, fontSize: 16, lineHeight: 22 },
+  bodyStrong: { fontFamily: fontFamilies.semiBold, fontSize: 16, lineHeight: 22 },
+  small: { fontFamily: fontFamilies.regular, fontSize: 14, lineHeight: 20 },
+  smallMedium: { fontFamily: fontFamilies.medium, fontSize: 14, lineHeight: 20 },
+  smallStrong: { fontFamily: fontFamilies.semiBold, fontSize: 14, lineHeight: 20 },
+  caption: { fontFamily: fontFamilies.regular, fontSize: 12, lineHeight: 16 },
+  captionStrong: { fontFamily: fontFamilies.semiBold, fontSize: 12, lineHeight: 16 },
+  overline: {
+    fontFamily: fontFamilies.semiBold,
+    fontSize: 11,
+    lineHeight: 16,
+    letterSpacing: 0.9,
+    textTransform: 'uppercase',
+  },
+} satisfies Record<string, TextStyle>;
+
+export type TextVariant = keyof typeof textVariants;
