@@ -1,0 +1,12 @@
+const ReactNativeEnvironment = require('@react-native/jest-preset/jest/react-native-env');
+const initializeCanvasKit = require('canvaskit-wasm/bin/full/canvaskit');
+
+let canvasKitPromise;
+
+/** React Native's environment plus the `CanvasKit` global that Skia's mock draws with. */
+module.exports = class CanvasKitEnvironment extends ReactNativeEnvironment {
+  async setup() {
+    await super.setup();
+    this.global.CanvasKit = await (canvasKitPromise ??= initializeCanvasKit());
+  }
+};
