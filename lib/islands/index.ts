@@ -1,0 +1,2 @@
+export { findIsland, GAZETTEERS, getDistanceToIslandMeters, ISLANDS } from './islands';
+export type { Bounds, BundledIsland, IslandGazetteer, KnownPlace } from './islands';
