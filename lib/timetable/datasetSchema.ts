@@ -33,7 +33,8 @@ export const islandSchema = z.object({
 export const provenanceSchema = z.object({
   source: textSchema,
   credit: textSchema,
-  checkedOn: serviceDateSchema,
+  /** Absent for a feed that was published without a record of when it was checked. */
+  checkedOn: serviceDateSchema.optional(),
   operatorContact: z.object({
     website: z.url({ protocol: /^https?$/ }).optional(),
     phone: textSchema.optional(),
