@@ -15,7 +15,7 @@ export const ABBREVIATIONS: ReadonlyMap<string, readonly string[]> = new Map(
     estr: ['estrada'],
     fab: ['fabrica'],
     gde: ['grande'],
-    gr: ['grande'],
+    gr: ['grota', 'grande'],
     inf: ['infante'],
     lg: ['largo'],
     mirad: ['miradouro'],

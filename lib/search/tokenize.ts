@@ -13,3 +13,13 @@ export function tokenize(text: string): string[] {
     .split(SEPARATORS)
     .filter((token) => token !== '');
 }
+
+/** Words that a visitor may omit or confuse: "Lajes de Pico" and "Lajes Pico" both mean "Lajes do Pico". */
+export const CONNECTIVES: ReadonlySet<string> = new Set(['da', 'das', 'de', 'do', 'dos', 'of', 'the']);
+
+/** Omits connectives, unless `text` has no other word: "do" is also a prefix of "Doze Ribeiras". */
+export function tokenizeQuery(text: string): string[] {
+  const tokens = tokenize(text);
+  const significantTokens = tokens.filter((token) => !CONNECTIVES.has(token));
+  return significantTokens.length > 0 ? significantTokens : tokens;
+}

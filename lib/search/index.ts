@@ -1,0 +1,3 @@
+export { MAX_SEARCH_TEXT_LENGTH, searchLocations } from './searchLocations';
+export { listSuggestedLocations } from './suggestedLocations';
+export type { KnownPlaceResult, LocationResult, SearchResult } from './types';
