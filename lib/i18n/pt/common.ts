@@ -1,3 +1,63 @@
 import type { Translations } from '../en';
 
-export const common: Translations['common'] = {};
+export const common: Translations['common'] = {
+  back: 'Voltar',
+  close: 'Fechar',
+  cancel: 'Cancelar',
+  done: 'Concluir',
+  retry: 'Tentar de novo',
+  clearText: 'Limpar texto',
+  loading: 'A carregar',
+  today: 'Hoje',
+  tomorrow: 'Amanhã',
+  planTrip: 'Planear uma viagem',
+  fromTo: 'De {{origin}} para {{destination}}',
+  azoresTime: 'Hora dos Açores',
+  decimalSeparator: ',',
+  tabs: {
+    plan: 'Planear',
+    routes: 'Carreiras',
+    saved: 'Guardados',
+    more: 'Mais',
+  },
+  dayTypeLabel: 'Tipo de dia',
+  dayType: {
+    weekday: 'Dia útil',
+    saturday: 'Sábado',
+    sunday: 'Domingo',
+  },
+  dateField: 'Data: {{date}}',
+  timeField: 'Hora: {{time}}',
+  sampleNotice: 'Horário de exemplo, não serve para viajar',
+  timeLegend: 'As horas a negrito são oficiais. As horas com ~ são estimativas.',
+  confirmNote: 'Confirme as viagens importantes com o operador',
+  validity: {
+    title: 'Sem horários para esta data',
+    expired: 'Este horário é válido até {{date}}. Ainda não há horários mais recentes',
+    notStarted: 'Este horário começa a {{date}}',
+    endingSoon: 'Este horário termina em breve, a {{date}}',
+  },
+  duration: {
+    hours: '{{count}} h',
+    minutes: '{{count}} min',
+  },
+  spoken: {
+    estimated: 'cerca das {{time}}',
+    nextDay: '{{time}} do dia seguinte',
+    previousDay: '{{time}} do dia anterior',
+    timeRange: 'Partida: {{departure}}, chegada: {{arrival}}',
+    hours_one: '{{count}} hora',
+    hours_other: '{{count}} horas',
+    minutes_one: '{{count}} minuto',
+    minutes_other: '{{count}} minutos',
+  },
+  notFound: {
+    title: 'Não encontrámos isso',
+    message: 'A ligação pode estar incompleta, ou o horário pode ter mudado entretanto.',
+  },
+  recovery: {
+    title: 'Algo correu mal',
+    message: 'Não foi possível mostrar este ecrã. Os seus horários e viagens guardadas estão a salvo.',
+    action: 'Recomeçar',
+  },
+};

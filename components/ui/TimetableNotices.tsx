@@ -1,0 +1,66 @@
+import { useTranslation } from 'react-i18next';
+
+import { useFormatters } from '../../lib/i18n/useFormatters';
+import {
+  getValidityStatus,
+  isWithinValidity,
+  type ServiceDate,
+  type ValidityWindow,
+} from '../../lib/timetable/calendar';
+import type { Island, Provenance } from '../../lib/timetable/datasetSchema';
+import { AppText } from './AppText';
+import { EmptyState } from './EmptyState';
+import { Notice } from './Notice';
+import type { ReactNode } from 'react';
+
+/** Belongs on every screen that shows times. Renders nothing for a real timetable. */
+export function SampleNotice({ provenance }: { provenance: Pick<Provenance, 'isSample'> }) {
+  const { t } = useTranslation();
+  return provenance.isSample ? <Notice icon="flask-outline" message={t('common.sampleNotice')} /> : null;
+}
+
+/** Warns that the timetable ends soon, has ended or has not started on `today`. Renders nothing otherwise. */
+export function ValidityNotice({ validity, today }: { validity: ValidityWindow; today: ServiceDate }) {
+  const { t } = useTranslation();
+  const { formatDate, formatValidityMessage } = useFormatters();
+  if (!isWithinValidity(today, validity)) {
+    return <Notice icon="calendar-outline" message={formatValidityMessage(today, validity)} />;
+  }
+  if (getValidityStatus(today, validity) !== 'endingSoon') return null;
+  return (
+    <Notice
+      icon="hourglass-outline"
+      message={t('common.validity.endingSoon', { date: formatDate(validity.validTo, 'full') })}
+    />
+  );
+}
+
+interface OutsideValidityStateProps {
+  island: Island;
+  date: ServiceDate;
+  children?: ReactNode;
+}
+
+/** Replaces the times when `date` is outside the validity window. `children` are its buttons. */
+export function OutsideValidityState({ island, date, children }: OutsideValidityStateProps) {
+  const { t } = useTranslation();
+  const { formatValidityMessage } = useFormatters();
+  return (
+    <EmptyState
+      icon="calendar"
+      islandId={island.id}
+      title={t('common.validity.title')}
+      message={formatValidityMessage(date, island)}
+    >
+      {children}
+    </EmptyState>
+  );
+}
+
+export function Footnote({ children }: { children: string }) {
+  return (
+    <AppText variant="caption" color="onSurfaceMuted" isCentered>
+      {children}
+    </AppText>
+  );
+}

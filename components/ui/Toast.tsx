@@ -1,0 +1,99 @@
+import { createContext, use, useEffect, useState, type ReactNode } from 'react';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import Animated, { FadeInDown } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { radii, spacing, useTheme } from '../../lib/theme';
+import { AppText } from './AppText';
+import { Icon } from './Icon';
+import { Touchable } from './Touchable';
+
+export interface ToastOptions {
+  message: string;
+  isError?: boolean;
+  action?: { label: string; onPress(): void };
+}
+
+const SHORT_DURATION_MILLISECONDS = 4000;
+const LONG_DURATION_MILLISECONDS = 8000;
+/** Clears the tab bar and a screen's footer. */
+const BOTTOM_OFFSET = 92;
+
+const ToastContext = createContext<(toast: ToastOptions) => void>(() => {
+  throw new Error('useShowToast requires a ToastProvider');
+});
+
+/** The returned function is stable. A new toast replaces the current one. */
+export function useShowToast() {
+  return use(ToastContext);
+}
+
+function ToastView({ toast, onDismiss }: { toast: ToastOptions; onDismiss(): void }) {
+  const { colors } = useTheme();
+  const insets = useSafeAreaInsets();
+  const { message, isError, action } = toast;
+  return (
+    <Animated.View
+      entering={FadeInDown.duration(180)}
+      style={[styles.position, { bottom: insets.bottom + BOTTOM_OFFSET }]}
+    >
+      <View style={[styles.toast, { backgroundColor: colors.inverseSurface }]}>
+        <Icon
+          name={isError ? 'alert-circle' : 'checkmark-circle'}
+          color={isError ? 'inversePrimary' : 'onInverseSurface'}
+        />
+        <AppText role="alert" variant="smallMedium" color="onInverseSurface" style={styles.message}>
+          {message}
+        </AppText>
+        {action && (
+          <Touchable
+            label={action.label}
+            onPress={() => {
+              onDismiss();
+              action.onPress();
+            }}
+            style={styles.action}
+          >
+            <AppText variant="smallStrong" color="inversePrimary">
+              {action.label}
+            </AppText>
+          </Touchable>
+        )}
+      </View>
+    </Animated.View>
+  );
+}
+
+export function ToastProvider({ children }: { children: ReactNode }) {
+  const [toast, setToast] = useState<ToastOptions | null>(null);
+
+  useEffect(() => {
+    if (!toast) return;
+    AccessibilityInfo.announceForAccessibility(toast.message);
+    const duration = toast.action || toast.isError ? LONG_DURATION_MILLISECONDS : SHORT_DURATION_MILLISECONDS;
+    const timeoutId = setTimeout(() => setToast(null), duration);
+    return () => clearTimeout(timeoutId);
+  }, [toast]);
+
+  return (
+    <ToastContext value={setToast}>
+      {children}
+      {toast && <ToastView toast={toast} onDismiss={() => setToast(null)} />}
+    </ToastContext>
+  );
+}
+
+const styles = StyleSheet.create({
+  position: { position: 'absolute', left: spacing.screenMargin, right: spacing.screenMargin },
+  toast: {
+    minHeight: 52,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 10,
+    paddingHorizontal: spacing.lg,
+    borderRadius: radii.button,
+    borderCurve: 'continuous',
+  },
+  message: { flex: 1, paddingVertical: spacing.md },
+  action: { alignItems: 'flex-end', justifyContent: 'center' },
+});
