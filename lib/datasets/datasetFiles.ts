@@ -1,0 +1,136 @@
+import { z } from 'zod';
+
+import type { AppDependencies } from '../dependencies/appDependencies';
+import type { FileStorage } from '../dependencies/fileStorage';
+import { deleteRecord, readRecords, writeRecord } from '../storage/records';
+import { provenanceSchema, type Dataset } from '../timetable/datasetSchema';
+import { DatasetValidationError, validateDataset } from '../timetable/datasetValidation';
+import { DatasetError } from './datasetError';
+import { manifestEntrySchema, type ManifestEntry } from './manifestSchema';
+
+const POINTER_KEY_PREFIX = 'installedDataset/';
+
+const installedDatasetSchema = manifestEntrySchema.extend({ provenance: provenanceSchema });
+/** Names the one file of an island that is in use. Writing it is the commit point of an install. */
+const pointerSchema = z.object({ formatVersion: z.literal(1), dataset: installedDatasetSchema });
+
+export type InstalledDataset = z.infer<typeof installedDatasetSchema>;
+
+function getDirectoryPath(islandId: string): string {
+  return `datasets/${islandId}`;
+}
+
+function getFileName({ datasetVersion }: ManifestEntry): string {
+  return `${datasetVersion}.json`;
+}
+
+function getFilePath(entry: ManifestEntry): string {
+  return `${getDirectoryPath(entry.id)}/${getFileName(entry)}`;
+}
+
+function checkMatchesEntry({ formatVersion, island }: Dataset, entry: ManifestEntry): void {
+  const actual = { ...island, formatVersion };
+  for (const field of ['formatVersion', 'id', 'datasetVersion', 'validFrom', 'validTo'] as const) {
+    if (actual[field] === entry[field]) continue;
+    throw new DatasetError('corrupt', `${field} is ${actual[field]}; the manifest has ${entry[field]}`);
+  }
+}
+
+async function parseAndValidate(text: string, onProgress: (fraction: number) => void): Promise<Dataset> {
+  try {
+    return await validateDataset(JSON.parse(text), onProgress);
+  } catch (error) {
+    const code = error instanceof DatasetValidationError && error.code !== 'invalid' ? error.code : 'corrupt';
+    throw new DatasetError(code, String(error), error);
+  }
+}
+
+/** Deletes an island's temporary and superseded files. A file that remains is retried at the next launch. */
+async function deleteUnusedFiles(fileStorage: FileStorage, islandId: string, usedFileName: string | null) {
+  const directoryPath = getDirectoryPath(islandId);
+  const files = await fileStorage.listFiles(directoryPath).catch(() => []);
+  const unusedFiles = files.filter(({ name }) => name !== usedFileName);
+  await Promise.allSettled(unusedFiles.map(({ name }) => fileStorage.deleteFile(`${directoryPath}/${name}`)));
+}
+
+/**
+ * Writes `bytes` to a temporary file, verifies that file, renames it and then switches the pointer.
+ * An interruption at any step leaves the pointer on a complete file.
+ */
+export async function installDatasetFile(
+  { fileStorage, computeSha256 }: Pick<AppDependencies, 'fileStorage' | 'computeSha256'>,
+  entry: ManifestEntry,
+  bytes: Uint8Array,
+  onProgress: (fraction: number) => void,
+): Promise<{ installed: InstalledDataset; dataset: Dataset }> {
+  const temporaryPath = `${getFilePath(entry)}.download`;
+  try {
+    await fileStorage.writeBytes(temporaryPath, bytes);
+    const storedBytes = await fileStorage.readBytes(temporaryPath);
+    if (storedBytes?.length !== bytes.length) {
+      throw new DatasetError('storage', `${temporaryPath} does not hold the ${bytes.length} bytes written`);
+    }
+    const checksum = await computeSha256(storedBytes);
+    if (checksum !== entry.checksum || bytes.length !== entry.byteLength) {
+      throw new DatasetError('corrupt', `${entry.url} does not have the manifest's checksum and byteLength`);
+    }
+    const dataset = await parseAndValidate((await fileStorage.readText(temporaryPath)) ?? '', onProgress);
+    checkMatchesEntry(dataset, entry);
+    await fileStorage.moveFile(temporaryPath, getFilePath(entry));
+    const { provenance } = dataset;
+    const installed = { ...entry, isSample: provenance.isSample, provenance };
+    const pointer: z.infer<typeof pointerSchema> = { formatVersion: 1, dataset: installed };
+    await writeRecord(POINTER_KEY_PREFIX + entry.id, pointer);
+    await deleteUnusedFiles(fileStorage, entry.id, getFileName(entry));
+    return { installed, dataset };
+  } catch (error) {
+    await Promise.allSettled([fileStorage.deleteFile(temporaryPath)]);
+    throw error;
+  }
+}
+
+/** Reads a file that was validated at install. Rejects when it is missing, truncated or another dataset. */
+export async function readDatasetFile(
+  fileStorage: FileStorage,
+  installed: InstalledDataset,
+): Promise<Dataset> {
+  const text = await fileStorage.readText(getFilePath(installed));
+  if (text === null) throw new DatasetError('storage', `${getFilePath(installed)} does not exist`);
+  const dataset = JSON.parse(text) as Dataset;
+  checkMatchesEntry(dataset, installed);
+  return dataset;
+}
+
+export async function uninstallDatasetFile(fileStorage: FileStorage, islandId: string): Promise<void> {
+  await deleteRecord(POINTER_KEY_PREFIX + islandId);
+  await deleteUnusedFiles(fileStorage, islandId, null);
+}
+
+export interface StoredDataset {
+  islandId: string;
+  /** Null when the pointer is unreadable. */
+  installed: InstalledDataset | null;
+  isDamaged: boolean;
+}
+
+/** Reads the pointers of `islandIds`, checks each file's size, and deletes what an interrupted install left. */
+export async function recoverStoredDatasets(
+  fileStorage: FileStorage,
+  islandIds: readonly string[],
+): Promise<StoredDataset[]> {
+  const pointers = await readRecords(pointerSchema, POINTER_KEY_PREFIX);
+  const recoverIsland = async (islandId: string): Promise<StoredDataset> => {
+    const pointer = pointers.find(({ id }) => id === islandId);
+    if (!pointer) {
+      await deleteUnusedFiles(fileStorage, islandId, null);
+      return { islandId, installed: null, isDamaged: false };
+    }
+    const installed = pointer.value?.dataset;
+    if (installed?.id !== islandId) return { islandId, installed: null, isDamaged: true };
+    await deleteUnusedFiles(fileStorage, islandId, getFileName(installed));
+    const files = await fileStorage.listFiles(getDirectoryPath(islandId)).catch(() => []);
+    const file = files.find(({ name }) => name === getFileName(installed));
+    return { islandId, installed, isDamaged: file?.byteLength !== installed.byteLength };
+  };
+  return Promise.all(islandIds.map(recoverIsland));
+}
