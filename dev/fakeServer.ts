@@ -1,6 +1,7 @@
 import Fastify, { type FastifyInstance } from 'fastify';
 
 import { registerStoreRoutes } from './billing/storeRoutes';
+import { registerTileRoutes } from './tiles/tileRoutes';
 
 /** Stands in for the tile provider (`/tiles`) and the app store (`/store`). The caller starts it. */
 export async function createFakeServer(): Promise<FastifyInstance> {
@@ -9,5 +10,6 @@ export async function createFakeServer(): Promise<FastifyInstance> {
     reply.header('Access-Control-Allow-Origin', '*');
   });
   registerStoreRoutes(server);
+  await registerTileRoutes(server);
   return server;
 }

@@ -1,0 +1,89 @@
+import type { TileCache } from './tileCache';
+import { createTileFetcher, MAX_CONCURRENT_REQUESTS } from './tileFetcher';
+import { formatTileKey, type TileCoordinates, type TileSource } from './tileSource';
+
+/** Assumed until the island has a stored tile to measure. */
+const DEFAULT_TILE_BYTES = 40_000;
+
+export interface OfflineMapStatus {
+  tileCount: number;
+  /** How many of the `tileCount` tiles are stored. */
+  savedTileCount: number;
+  /** Includes viewed tiles that are not part of the offline map. */
+  storedBytes: number;
+  estimatedRemainingBytes: number;
+}
+
+export interface OfflineMap {
+  tiles: readonly TileCoordinates[];
+  cache: TileCache;
+}
+
+export interface OfflineDownloadOptions {
+  source: TileSource;
+  signal: AbortSignal;
+  onProgress(status: OfflineMapStatus): void;
+}
+
+interface CacheTotals {
+  missingCount: number;
+  storedCount: number;
+  storedBytes: number;
+}
+
+function toStatus(
+  tileCount: number,
+  { missingCount, storedCount, storedBytes }: CacheTotals,
+): OfflineMapStatus {
+  const averageTileBytes = storedCount > 0 ? storedBytes / storedCount : DEFAULT_TILE_BYTES;
+  const estimatedRemainingBytes = Math.round(missingCount * averageTileBytes);
+  return { tileCount, savedTileCount: tileCount - missingCount, storedBytes, estimatedRemainingBytes };
+}
+
+async function scanCache({ tiles, cache }: OfflineMap) {
+  const byteLengthByTileKey = await cache.listTiles();
+  const missingTiles = tiles.filter((tile) => !byteLengthByTileKey.has(formatTileKey(tile)));
+  const totals: CacheTotals = {
+    missingCount: missingTiles.length,
+    storedCount: byteLengthByTileKey.size,
+    storedBytes: [...byteLengthByTileKey.values()].reduce((sum, byteLength) => sum + byteLength, 0),
+  };
+  return { missingTiles, totals };
+}
+
+/** The status follows from the stored files alone, so it is right after a crash too. */
+export async function getOfflineMapStatus(offlineMap: OfflineMap): Promise<OfflineMapStatus> {
+  const { totals } = await scanCache(offlineMap);
+  return toStatus(offlineMap.tiles.length, totals);
+}
+
+/**
+ * Stores the missing tiles, so a second call resumes the first. Resolves when they are stored or `signal`
+ * aborts, and rejects with the first failure. No write is in progress once it has settled.
+ */
+export async function downloadOfflineMap(
+  offlineMap: OfflineMap,
+  { source, signal, onProgress }: OfflineDownloadOptions,
+): Promise<void> {
+  const { missingTiles, totals } = await scanCache(offlineMap);
+  const fetchTile = createTileFetcher(source);
+  const errors: unknown[] = [];
+  let nextIndex = 0;
+
+  async function runWorker(): Promise<void> {
+    while (nextIndex < missingTiles.length && errors.length === 0) {
+      const tile = missingTiles[nextIndex++];
+      const imageBytes = await fetchTile(tile, signal);
+      await offlineMap.cache.writeTile(tile, imageBytes);
+      totals.missingCount--;
+      totals.storedCount++;
+      totals.storedBytes += imageBytes.length;
+      onProgress(toStatus(offlineMap.tiles.length, totals));
+    }
+  }
+
+  await Promise.all(
+    Array.from({ length: MAX_CONCURRENT_REQUESTS }, () => runWorker().catch((error) => errors.push(error))),
+  );
+  if (errors.length > 0 && !signal.aborted) throw errors[0];
+}
