@@ -1,3 +1,37 @@
 import type { Translations } from '../en';
 
-export const islands: Translations['islands'] = {};
+export const islands: Translations['islands'] = {
+  eyebrow: 'Carreira · Azoren-Busse, offline',
+  title: 'Welche Insel besuchst du?',
+  routeCount_one: '{{count}} Linie',
+  routeCount_other: '{{count}} Linien',
+  stopCount_one: '{{count}} Haltestelle',
+  stopCount_other: '{{count}} Haltestellen',
+  downloading: 'Wird geladen, {{percent}} %',
+  downloadProgress: 'Download von {{island}}',
+  downloadFailed: 'Download fehlgeschlagen. Zum Wiederholen tippen',
+  downloaded: 'Geladen',
+  active: 'Deine Insel',
+  download: '{{island}} laden',
+  needsConnection: 'Zum Laden des Fahrplans einmal online gehen',
+  notAvailable: 'Fahrplan noch nicht verfügbar',
+  notCovered: 'Noch nicht enthalten',
+  notCoveredMessage: 'Carreira hat noch keinen Fahrplan für {{island}}.',
+  expired: 'Endete am {{date}}',
+  footnote: 'Eine Insel erscheint, sobald ihr Fahrplan geprüft ist. Carreira gehört zu keinem Busbetrieb.',
+  change: '{{island}}. Insel wechseln',
+  choose: 'Insel wählen',
+  offline: {
+    title: 'Du bist offline',
+    message: 'Geh online, um einen Fahrplan zu laden. Danach geht es ohne Verbindung.',
+  },
+  requestFailed: 'Fahrplan nicht geladen',
+  missing: {
+    title: '{{island}} ist noch nicht auf diesem Handy',
+    message: 'Lade den Fahrplan einmal, dann geht es ohne Verbindung.',
+  },
+  damaged: {
+    title: 'Der Fahrplan für {{island}} lässt sich nicht öffnen',
+    message: 'Die Datei fehlt oder ist beschädigt. Lade sie neu; Gemerktes bleibt erhalten.',
+  },
+};

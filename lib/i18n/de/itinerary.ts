@@ -1,3 +1,44 @@
 import type { Translations } from '../en';
 
-export const itinerary: Translations['itinerary'] = {};
+export const itinerary: Translations['itinerary'] = {
+  headsign: 'nach {{headsign}}',
+  estimatedBoarding: 'Geschätzte Zeit. Sei 5 Minuten früher da.',
+  walk: 'Etwa {{distance}} zu Fuß',
+  transfer: {
+    title: 'Umsteigen',
+    wait: 'Umsteigen · {{duration}} warten',
+    tight: 'Umsteigen · nur {{duration}} Zeit',
+    tightWarning: 'Das beruht auf einer geschätzten Zeit, du könntest den Bus verpassen.',
+    fallback: 'Wenn du ihn verpasst, geht es um {departure} weiter, Ankunft {arrival}.',
+    noFallback: 'Wenn du ihn verpasst, fährt an dem Tag kein Bus mehr zu deinem Ziel.',
+  },
+  viewOnMap: 'Auf der Karte',
+  save: 'Fahrt merken',
+  saved: 'Gemerkt',
+  savedLabel: 'Fahrt gemerkt. Gemerktes öffnen',
+  savedToast: 'Fahrt gemerkt',
+  saveFailed: 'Die Fahrt konnte nicht gemerkt werden. Gib Speicher frei und versuche es erneut.',
+  share: {
+    label: 'Diese Fahrt teilen',
+    failed: 'Teilen ist gerade nicht möglich',
+    bus: 'Bus {{route}} nach {{headsign}}',
+    legend: 'Azoren-Zeit. Zeiten mit ~ sind geschätzt.',
+  },
+  driver: {
+    title: 'Dem Fahrer zeigen',
+    leg: 'Bus {{route}}, Ausstieg in {{stop}}',
+    translation:
+      '„Guten Tag! Ich möchte bitte an dieser Haltestelle aussteigen. Können Sie mir Bescheid sagen, wenn wir da sind?“',
+    previousStops: 'Haltestellen vor deiner',
+    yourStop: 'Deine Haltestelle',
+  },
+  contact: {
+    none: 'Für diesen Betrieb kennen wir keinen Kontakt. Frag den Fahrer oder die Touristeninformation.',
+    failed: 'Dieses Handy kann {{contact}} nicht öffnen',
+  },
+  gone: {
+    title: 'Diese Fahrt steht nicht im Fahrplan',
+    message: 'Der Fahrplan wurde vielleicht inzwischen aktualisiert.',
+    action: 'Aktuelle Busse zeigen',
+  },
+};

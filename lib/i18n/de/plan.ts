@@ -1,3 +1,48 @@
 import type { Translations } from '../en';
 
-export const plan: Translations['plan'] = {};
+export const plan: Translations['plan'] = {
+  title: 'Wohin\nheute?',
+  worksOffline: 'Geht offline',
+  origin: 'Von',
+  destination: 'Nach',
+  originPlaceholder: 'Start wählen',
+  destinationPlaceholder: 'Ziel wählen',
+  swap: 'Start und Ziel tauschen',
+  modeLabel: 'Die Uhrzeit gilt für',
+  mode: {
+    departAfter: 'Abfahrt ab',
+    arriveBy: 'Ankunft bis',
+  },
+  anyTime: 'Jederzeit',
+  resetTime: 'Jetzt los',
+  azoresTimeNote: 'Azoren-Zeit, dort ist es jetzt {{time}}',
+  submit: 'Planen',
+  dayTrips: 'Tagesausflüge',
+  dayTripsFrom: 'Hin und zurück ab {{origin}}',
+  dayTripsHint: 'Wohin du hin- und zurückkommst',
+  recent: 'Zuletzt gesucht',
+  clearRecent: 'Löschen',
+  clearRecentLabel: 'Letzte Suchen löschen',
+  suggestions: 'Vorschläge',
+  locationType: {
+    stop: 'Haltestelle',
+    locality: 'Ort',
+    saved: 'Gemerkt',
+  },
+  nearPlace: 'bei {{place}}',
+  search: {
+    title: {
+      origin: 'Von wo?',
+      destination: 'Wohin?',
+      dayTripOrigin: 'Wo wohnst du?',
+    },
+    label: 'Orte suchen',
+    placeholder: 'Ort, Ausflugsziel, Haltestelle',
+    results: 'Treffer',
+    elsewhere: 'Auf anderen Inseln',
+    noMatch: 'Kein passender Ort auf den enthaltenen Inseln',
+    noMatchHint: 'Prüfe die Schreibweise oder suche den nächsten Ort.',
+    notCovered: '{{name}} liegt auf {{island}}. Die Insel ist noch nicht enthalten.',
+    islandNotCovered: '{{island}} ist noch nicht enthalten.',
+  },
+};

@@ -1,1 +1,24 @@
-export const dayTrips = {};
+export const dayTrips = {
+  title: 'Day trips',
+  subtitle: 'There and back by bus, with at least an hour to spend',
+  backAnyTime: 'Back by…',
+  backBy: 'Back by {{time}}',
+  clearBackBy: 'Remove the time to be back by',
+  count_one: '{{count}} place',
+  count_other: '{{count}} places',
+  countFromNow_one: '{{count}} place, leaving from now',
+  countFromNow_other: '{{count}} places, leaving from now',
+  stay: '{{duration}} there',
+  outward: 'Out',
+  lastReturn: 'Last back',
+  outwardSection: 'Getting there',
+  returnSection: 'Last bus back',
+  openOutward: 'Open the trip there',
+  openReturn: 'Open the trip back',
+  allReturns: 'All buses back',
+  saveBoth: 'Save both trips',
+  empty: {
+    title: 'No day trip on this day',
+    message: 'No place can be reached by bus from {{origin}} and left again in time.',
+  },
+};

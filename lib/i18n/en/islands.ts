@@ -1,1 +1,36 @@
-export const islands = {};
+export const islands = {
+  eyebrow: 'Carreira · Azores buses, offline',
+  title: 'Which island are you visiting?',
+  routeCount_one: '{{count}} route',
+  routeCount_other: '{{count}} routes',
+  stopCount_one: '{{count}} stop',
+  stopCount_other: '{{count}} stops',
+  downloading: 'Downloading, {{percent}}%',
+  downloadProgress: 'Download of {{island}}',
+  downloadFailed: 'Download failed. Tap to try again',
+  downloaded: 'Downloaded',
+  active: 'Your island',
+  download: 'Download {{island}}',
+  needsConnection: 'Connect once to download its timetable',
+  notAvailable: 'Timetable not available yet',
+  notCovered: 'Not covered yet',
+  notCoveredMessage: 'Carreira has no timetable for {{island}} yet.',
+  expired: 'Ended on {{date}}',
+  footnote:
+    'An island appears once its timetable is verified. Carreira is not affiliated with any bus operator.',
+  change: '{{island}}. Change island',
+  choose: 'Choose an island',
+  offline: {
+    title: 'You’re offline',
+    message: 'Connect to download a timetable. After that it works without a connection.',
+  },
+  requestFailed: 'Couldn’t get the timetable',
+  missing: {
+    title: '{{island}} isn’t on this phone yet',
+    message: 'Download its timetable once, and it works without a connection.',
+  },
+  damaged: {
+    title: 'The {{island}} timetable can’t be opened',
+    message: 'Its file is missing or damaged. Download it again; your saved items are safe.',
+  },
+};

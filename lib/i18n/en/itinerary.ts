@@ -1,1 +1,42 @@
-export const itinerary = {};
+export const itinerary = {
+  headsign: 'to {{headsign}}',
+  estimatedBoarding: 'Estimated time. Be there 5 minutes early.',
+  walk: 'Walk about {{distance}}',
+  transfer: {
+    title: 'Change',
+    wait: 'Change · wait {{duration}}',
+    tight: 'Change · only {{duration}} to spare',
+    tightWarning: 'It rests on an estimated time, so you could miss it.',
+    fallback: 'If you miss it, the next way leaves at {departure} and arrives at {arrival}.',
+    noFallback: 'If you miss it, there is no later bus to your destination that day.',
+  },
+  viewOnMap: 'View on map',
+  save: 'Save trip',
+  saved: 'Saved',
+  savedLabel: 'Trip saved. Open Saved',
+  savedToast: 'Trip saved',
+  saveFailed: 'The trip could not be saved. Free some storage and try again.',
+  share: {
+    label: 'Share this trip',
+    failed: 'Sharing isn’t available right now',
+    bus: 'Bus {{route}} to {{headsign}}',
+    legend: 'Azores time. Times with ~ are estimates.',
+  },
+  driver: {
+    title: 'Show the driver',
+    leg: 'Bus {{route}}, getting off at {{stop}}',
+    translation:
+      '“Hello! I would like to get off at this stop, please. Could you tell me when we get there?”',
+    previousStops: 'Stops just before yours',
+    yourStop: 'Your stop',
+  },
+  contact: {
+    none: 'We have no contact for this operator. Ask the driver or a tourist office.',
+    failed: 'This phone can’t open {{contact}}',
+  },
+  gone: {
+    title: 'This trip isn’t in the timetable',
+    message: 'The timetable may have been updated since it was planned.',
+    action: 'Show current buses',
+  },
+};

@@ -1,1 +1,76 @@
-export const results = {};
+export const results = {
+  when: {
+    departAfter: 'depart after {{time}}',
+    arriveBy: 'arrive by {{time}}',
+    allDay: 'all day',
+  },
+  direct: 'Direct',
+  walkOnly: 'Walk',
+  transferCount_one: '{{count}} change',
+  transferCount_other: '{{count}} changes',
+  spokenRoute: 'bus {{route}}',
+  badge: {
+    next: 'Next',
+    departed: 'Departed',
+    latest: 'Latest departure',
+    estimated: 'Estimated',
+    noReturn: 'No bus back',
+  },
+  earlier: 'Earlier',
+  later: 'Later',
+  dayMarkerLegend: '⁺¹ is the next day, and ⁻¹ the day before.',
+  week: {
+    label: 'Days',
+    none: 'None',
+    spokenNone: 'no bus',
+    count_one: '{{count}} bus',
+    count_other: '{{count}} buses',
+    holiday: '{{date}} is a holiday: {{holiday}}',
+  },
+  return: {
+    eyebrow: 'Getting back',
+    last: 'Last bus back at {time}',
+    arrival: 'Arrives in {{origin}} at {arrival}.',
+    previous: 'The one before it leaves at {previous}.',
+    stay: 'That gives you up to {{duration}} in {{destination}}.',
+    none: 'No bus back',
+    noneOnDate:
+      'No bus returns to {{origin}} on this day. Plan to stay the night, or arrange another way back.',
+    noneAfterArrival:
+      'No bus returns to {{origin}} after you arrive. Plan to stay the night, or arrange another way back.',
+  },
+  empty: {
+    noneOnDate: 'No bus connects these places on this day',
+    noneLater: 'No later bus on this day',
+    noneEarlier: 'No bus arrives that early',
+    noService: 'The {{island}} timetable has no buses on this day.',
+    lastBus: 'The day’s last bus leaves at {closest}.',
+    firstBus: 'The day’s first bus arrives at {closest}.',
+    nextBus: 'The next bus leaves on {{date}} at {next}.',
+    nextDayBus: 'On {{date}} the first bus leaves at {next}.',
+    noNextBus: 'This timetable has no connection on a later day.',
+    nextDay: 'Try the next day',
+    pickDayType: 'Pick another day type',
+    showDate: 'Show {{date}}',
+    showWholeDay: 'Show the whole day',
+    noDateOfType: 'None left in this timetable',
+  },
+  differentIslands: {
+    title: 'Two different islands',
+    message: 'These places are on different islands; inter-island ferries and flights are not included.',
+  },
+  samePlace: {
+    title: 'You’re already there',
+    message: 'The start and the destination are the same place.',
+  },
+  changePlaces: 'Change the places',
+  noStop: {
+    title: 'No stop within a walk of {{name}}',
+    approximateTitle: 'No known walk to {{name}}',
+    message: 'The nearest stop is {{stop}}, {{distance}} away in a straight line.',
+    approximateMessage:
+      'We only know roughly where it is. The nearest stop is {{stop}}, about {{distance}} away in a straight line.',
+    origin: 'Plan from {{stop}}',
+    destination: 'Plan to {{stop}}',
+  },
+};

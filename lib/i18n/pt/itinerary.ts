@@ -1,3 +1,43 @@
 import type { Translations } from '../en';
 
-export const itinerary: Translations['itinerary'] = {};
+export const itinerary: Translations['itinerary'] = {
+  headsign: 'para {{headsign}}',
+  estimatedBoarding: 'Hora estimada. Chegue 5 minutos antes.',
+  walk: 'A pé, cerca de {{distance}}',
+  transfer: {
+    title: 'Transbordo',
+    wait: 'Transbordo · espera de {{duration}}',
+    tight: 'Transbordo · só {{duration}} de folga',
+    tightWarning: 'Depende de uma hora estimada, pelo que pode perdê-lo.',
+    fallback: 'Se o perder, a alternativa seguinte parte às {departure} e chega às {arrival}.',
+    noFallback: 'Se o perder, não há outro autocarro para o seu destino nesse dia.',
+  },
+  viewOnMap: 'Ver no mapa',
+  save: 'Guardar viagem',
+  saved: 'Guardada',
+  savedLabel: 'Viagem guardada. Abrir Guardados',
+  savedToast: 'Viagem guardada',
+  saveFailed: 'Não foi possível guardar a viagem. Liberte espaço e tente de novo.',
+  share: {
+    label: 'Partilhar esta viagem',
+    failed: 'De momento não é possível partilhar',
+    bus: 'Autocarro {{route}} para {{headsign}}',
+    legend: 'Hora dos Açores. As horas com ~ são estimativas.',
+  },
+  driver: {
+    title: 'Mostrar ao motorista',
+    leg: 'Autocarro {{route}}, saída em {{stop}}',
+    translation: 'Mostre este cartão ao entrar no autocarro.',
+    previousStops: 'Paragens antes da sua',
+    yourStop: 'A sua paragem',
+  },
+  contact: {
+    none: 'Não temos contacto deste operador. Pergunte ao motorista ou num posto de turismo.',
+    failed: 'Este telemóvel não consegue abrir {{contact}}',
+  },
+  gone: {
+    title: 'Esta viagem não consta do horário',
+    message: 'O horário pode ter sido atualizado entretanto.',
+    action: 'Ver os autocarros atuais',
+  },
+};

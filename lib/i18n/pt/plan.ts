@@ -1,3 +1,48 @@
 import type { Translations } from '../en';
 
-export const plan: Translations['plan'] = {};
+export const plan: Translations['plan'] = {
+  title: 'Para onde\nvamos?',
+  worksOffline: 'Funciona offline',
+  origin: 'De',
+  destination: 'Para',
+  originPlaceholder: 'Escolha a partida',
+  destinationPlaceholder: 'Escolha o destino',
+  swap: 'Trocar partida e destino',
+  modeLabel: 'A hora indica',
+  mode: {
+    departAfter: 'Partir após',
+    arriveBy: 'Chegar até',
+  },
+  anyTime: 'Qualquer hora',
+  resetTime: 'Partir agora',
+  azoresTimeNote: 'Hora dos Açores, onde são agora {{time}}',
+  submit: 'Planear',
+  dayTrips: 'Passeios de um dia',
+  dayTripsFrom: 'Ida e volta a partir de {{origin}}',
+  dayTripsHint: 'Veja onde pode ir e voltar',
+  recent: 'Recentes',
+  clearRecent: 'Limpar',
+  clearRecentLabel: 'Limpar pesquisas recentes',
+  suggestions: 'Sugestões',
+  locationType: {
+    stop: 'Paragem',
+    locality: 'Localidade',
+    saved: 'Guardado',
+  },
+  nearPlace: 'perto de {{place}}',
+  search: {
+    title: {
+      origin: 'De onde parte?',
+      destination: 'Para onde vai?',
+      dayTripOrigin: 'Onde está alojado?',
+    },
+    label: 'Pesquisar locais',
+    placeholder: 'Vila, atração ou paragem',
+    results: 'Resultados',
+    elsewhere: 'Noutras ilhas',
+    noMatch: 'Nenhum local encontrado nas ilhas abrangidas',
+    noMatchHint: 'Verifique a grafia ou tente a vila mais próxima.',
+    notCovered: '{{name}} fica numa ilha ainda sem cobertura: {{island}}.',
+    islandNotCovered: '{{island}} ainda não tem cobertura.',
+  },
+};
