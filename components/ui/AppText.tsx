@@ -1,15 +1,12 @@
 import { Text, type TextProps } from 'react-native';
 
-import { textVariants, useTheme, type ColorToken, type TextVariant } from '../../lib/theme';
+import { MAX_FONT_SIZE, textVariants, useTheme, type ColorToken, type TextVariant } from '../../lib/theme';
 
 export interface AppTextProps extends TextProps {
   variant?: TextVariant;
   color?: ColorToken;
   isCentered?: boolean;
 }
-
-/** Titles stop growing at this size, so that a long place name still fits a line at 200% text. */
-const MAX_FONT_SIZE = 40;
 
 export function AppText({
   variant = 'body',

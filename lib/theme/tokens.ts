@@ -6,6 +6,9 @@ export const radii = { badge: 8, field: 12, button: 16, card: 20, sheet: 24, pil
 
 export const MIN_TOUCH_TARGET = 44;
 
+/** Titles stop growing at this size, so that a long place name still fits a line at 200% text. */
+export const MAX_FONT_SIZE = 40;
+
 export const fontFamilies = {
   regular: 'Inter-Regular',
   medium: 'Inter-Medium',
