@@ -15,6 +15,8 @@ export interface IslandView extends BundledIsland, Omit<IslandState, 'timetable'
   published: ManifestEntry | null;
   /** The operator, version, validity and counts to show: those of `installed`, or else of `published`. */
   dataset: ManifestEntry | null;
+  /** A manifest was received, and it has no entry for this covered island. */
+  isUnpublished: boolean;
   /** Stays `ready` during an update and after a failed one. */
   downloadState: DownloadState;
 }
@@ -30,9 +32,17 @@ function getDownloadState({ installed, progress, error }: IslandState): Download
 function createIslandView(island: BundledIsland, state: IslandState, manifest?: Manifest): IslandView {
   const { installed, isDamaged, progress, error } = state;
   const published = island.covered ? findManifestEntry(manifest, island.id) : null;
-  const dataset = installed ?? published;
-  const downloadState = getDownloadState(state);
-  return { ...island, installed, isDamaged, progress, error, published, dataset, downloadState };
+  return {
+    ...island,
+    installed,
+    isDamaged,
+    progress,
+    error,
+    published,
+    dataset: installed ?? published,
+    isUnpublished: island.covered && manifest !== undefined && published === null,
+    downloadState: getDownloadState(state),
+  };
 }
 
 /** Makes no request by itself: the daily check, a download and `refetchManifest` refresh the manifest. */

@@ -19,7 +19,7 @@ export type UpdateCheckResult =
 export function useUpdateCheck() {
   const { clock } = useDependencies();
   const { datasetStore, settingsStore } = useAppStores();
-  const { mutateAsync, data } = useMutation({
+  const { mutateAsync } = useMutation({
     mutationKey: UPDATE_CHECK_KEY,
     networkMode: 'always',
     gcTime: 0,
@@ -35,7 +35,7 @@ export function useUpdateCheck() {
     },
   });
   const isChecking = useIsMutating({ mutationKey: UPDATE_CHECK_KEY }) > 0;
-  return { checkForUpdates: mutateAsync, isChecking, result: data ?? null };
+  return { checkForUpdates: mutateAsync, isChecking };
 }
 
 /** Runs a check that is due at launch, when the connection returns and when the date changes. */

@@ -2,9 +2,9 @@ import type { Translations } from '../en';
 
 export const datasets: Translations['datasets'] = {
   errors: {
-    offline: 'Está sem ligação. Ligue-se à Internet e tente novamente.',
-    unreachable: 'Não foi possível contactar o servidor de horários. Verifique a ligação e tente novamente.',
-    timeout: 'A ligação está demasiado lenta. Tente novamente onde tiver melhor rede.',
+    offline: 'Está sem ligação. Ligue-se à Internet e tente de novo.',
+    unreachable: 'Não foi possível contactar o servidor de horários. Verifique a ligação e tente de novo.',
+    timeout: 'A ligação está demasiado lenta. Tente de novo onde tiver melhor rede.',
     serverFailure: 'O servidor de horários está com um problema. Tente mais tarde.',
     refused: 'O servidor de horários não enviou o horário. Tente mais tarde.',
     invalidManifest:
@@ -13,6 +13,6 @@ export const datasets: Translations['datasets'] = {
     corrupt: 'O horário transferido está danificado e não foi instalado.',
     unsupportedFormat: 'Este horário precisa de uma versão mais recente da Carreira. Atualize a aplicação.',
     tooLarge: 'Este horário é demasiado grande para ser instalado.',
-    storage: 'Não foi possível guardar o horário. Liberte espaço no telemóvel e tente novamente.',
+    storage: 'Não foi possível guardar o horário. Liberte espaço no telemóvel e tente de novo.',
   },
 };

@@ -1,3 +1,97 @@
 import type { Translations } from '../en';
 
-export const more: Translations['more'] = {};
+export const more: Translations['more'] = {
+  settingsWriteFailed: 'Não foi possível guardar as definições. Liberte espaço no telemóvel.',
+  data: {
+    heading: 'Estado dos dados',
+    otherIslands: 'Outras ilhas',
+    empty: 'Ainda não há nenhum horário neste telemóvel.',
+    version: 'Versão {{version}}',
+    notPublished: 'Horário ainda indisponível',
+    notDownloaded: 'Por transferir',
+    download: 'Transferir {{island}}',
+    downloading: 'A transferir, {{percent}}%',
+    downloaded: '{{island}} já funciona sem ligação',
+    damaged: 'O horário guardado está danificado. Transfira-o de novo.',
+    expired: 'Expirado',
+    endingSoon: 'Termina em breve',
+    notStarted: 'Ainda não começou',
+    updateAvailable: 'Atualização disponível',
+    updatePostponed: 'Um novo horário começa a {{date}} e será instalado a partir dessa data.',
+  },
+  details: {
+    title: 'Horário: {{island}}',
+    operator: 'Operador',
+    version: 'Versão',
+    validity: 'Validade',
+    validityByMaintainer: 'O operador não indica uma data de fim, por isso esta foi definida pela Carreira.',
+    content: 'Inclui',
+    routeCount_one: '{{count}} carreira',
+    routeCount_other: '{{count}} carreiras',
+    stopCount_one: '{{count}} paragem',
+    stopCount_other: '{{count}} paragens',
+    size: 'Tamanho',
+    source: 'Fonte',
+    checkedOn: 'Verificado',
+  },
+  removal: {
+    action: 'Remover transferência',
+    title: 'Remover {{island}}?',
+    message: 'Precisará de ligação para voltar a transferir. As viagens e os locais guardados mantêm-se.',
+    confirm: 'Remover',
+    done: 'Horário removido deste telemóvel: {{island}}',
+    failed: 'Não foi possível remover a transferência. Tente de novo.',
+  },
+  updates: {
+    action: 'Procurar atualizações',
+    checking: 'A procurar…',
+    neverChecked: 'Ainda não verificado',
+    lastChecked: 'Última verificação: {{date}}',
+    upToDate: 'Os seus horários estão atualizados',
+    updated: 'Atualizado: {{islands}}',
+    postponed: 'Um novo horário ({{islands}}) será instalado quando começar',
+    failed: 'Não foi possível atualizar {{islands}}. {{reason}}',
+  },
+  app: 'Aplicação',
+  language: {
+    title: 'Idioma',
+    system: 'Igual ao do telemóvel',
+  },
+  about: {
+    title: 'Sobre a Carreira',
+    summary: 'Independência, dados e privacidade',
+    tagline: 'As carreiras dos Açores, mesmo sem rede.',
+    version: 'Versão {{version}}',
+    independence: {
+      title: 'Independente',
+      text: 'A Carreira não tem ligação a nenhum operador de autocarros. Os horários, a pesquisa e o planeamento são gratuitos.',
+    },
+    honesty: {
+      title: 'Só horários previstos',
+      text: 'Não há localização dos autocarros em tempo real. As horas a negrito num terminal são oficiais. As horas com ~ são estimativas, por isso chegue à paragem um pouco mais cedo. Quando um horário termina, a Carreira avisa e não mostra horas antigas.',
+    },
+    tickets: {
+      title: 'Sem bilhetes nem barcos',
+      text: 'A Carreira não vende bilhetes nem reserva viagens de barco. Confirme as viagens importantes com o operador.',
+    },
+    coverage: {
+      title: 'Ilha a ilha',
+      text: 'Uma ilha só aparece depois de os seus dados serem verificados. São Jorge e as Flores ainda não estão incluídas.',
+    },
+    privacy: {
+      title: 'Privada',
+      text: 'Sem conta, sem acesso à localização e sem estatísticas de utilização. As suas pesquisas e os itens guardados ficam neste telemóvel. A Carreira só contacta o seu servidor de horários e, com o passe, o fornecedor do mapa. A compra é tratada pela sua loja de aplicações.',
+    },
+    operators: 'Operadores e fontes',
+    noOperators: 'Transfira uma ilha para ver os contactos do operador e a fonte dos horários.',
+    website: 'Site',
+    phone: 'Telefone',
+    email: 'E-mail',
+    linkFailed: 'Este telemóvel não conseguiu abrir {{target}}',
+    credits: 'Créditos',
+    geographyCredit:
+      'Contornos das ilhas e topónimos © contribuidores do OpenStreetMap, sob a Open Database License.',
+    designCredit:
+      'Inter e Playfair Display são usados sob a SIL Open Font License, e Ionicons sob a licença MIT.',
+  },
+};

@@ -1,0 +1,90 @@
+import Constants from 'expo-constants';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { useIslands } from '../../lib/datasets';
+import { useDependencies } from '../../lib/dependencies/appDependencies';
+import { spacing } from '../../lib/theme';
+import {
+  AppText,
+  Card,
+  Footnote,
+  IconCircle,
+  RowGroup,
+  Screen,
+  ScreenScrollView,
+  ScreenTitle,
+  SectionLabel,
+} from '../ui';
+import { OperatorCard } from './OperatorCard';
+
+const NOTES = [
+  { name: 'independence', icon: 'compass' },
+  { name: 'honesty', icon: 'time' },
+  { name: 'tickets', icon: 'boat' },
+  { name: 'coverage', icon: 'map' },
+  { name: 'privacy', icon: 'lock-closed' },
+] as const;
+
+function TextCard({ paragraphs }: { paragraphs: string[] }) {
+  return (
+    <Card style={styles.textCard}>
+      {paragraphs.map((paragraph) => (
+        <AppText key={paragraph} variant="small" color="onSurfaceMuted">
+          {paragraph}
+        </AppText>
+      ))}
+    </Card>
+  );
+}
+
+export function AboutScreen() {
+  const { t } = useTranslation();
+  const { tileSource } = useDependencies();
+  const { islands } = useIslands();
+  const appVersion = Constants.expoConfig?.version;
+  const tileCredits = tileSource ? [tileSource.attribution] : [];
+  return (
+    <Screen hasBackButton>
+      <ScreenScrollView tabIndex={0}>
+        <ScreenTitle title={t('more.about.title')} subtitle={t('more.about.tagline')} />
+        <RowGroup>
+          {NOTES.map(({ name, icon }) => (
+            <View key={name} style={styles.note}>
+              <IconCircle name={icon} />
+              <View style={styles.noteText}>
+                <AppText role="heading" variant="bodyStrong">
+                  {t(`more.about.${name}.title`)}
+                </AppText>
+                <AppText variant="small" color="onSurfaceMuted">
+                  {t(`more.about.${name}.text`)}
+                </AppText>
+              </View>
+            </View>
+          ))}
+        </RowGroup>
+
+        <SectionLabel>{t('more.about.operators')}</SectionLabel>
+        {islands.map(
+          ({ id, name, installed }) =>
+            installed && <OperatorCard key={id} islandName={name} dataset={installed} />,
+        )}
+        {islands.every(({ installed }) => !installed) && (
+          <TextCard paragraphs={[t('more.about.noOperators')]} />
+        )}
+
+        <SectionLabel>{t('more.about.credits')}</SectionLabel>
+        <TextCard
+          paragraphs={[t('more.about.geographyCredit'), ...tileCredits, t('more.about.designCredit')]}
+        />
+        {appVersion !== undefined && <Footnote>{t('more.about.version', { version: appVersion })}</Footnote>}
+      </ScreenScrollView>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  note: { flexDirection: 'row', gap: spacing.md, padding: spacing.lg },
+  noteText: { flex: 1, gap: 2 },
+  textCard: { gap: spacing.sm },
+});
