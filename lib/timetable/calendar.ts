@@ -24,6 +24,8 @@ export interface AzoresTime {
 }
 
 export const EXPIRY_NOTICE_DAYS = 14;
+/** Monday to Sunday. */
+export const ISO_WEEKDAYS: readonly number[] = [1, 2, 3, 4, 5, 6, 7];
 
 const MILLISECONDS_PER_MINUTE = 60_000;
 

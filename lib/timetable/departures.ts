@@ -1,8 +1,8 @@
 import { addServiceDays, isWithinValidity, type ServiceDate } from './calendar';
-import { getTimeSource, isPickupAllowed } from './callTable';
+import { CALL_PICKUP, getTimeSource } from './callTable';
 import { getDayOffset, MINUTES_PER_DAY, type ScheduledTime } from './clockTime';
 import type { Route } from './datasetSchema';
-import { getPatternCallsByStop } from './patterns';
+import { getPatternCallsByStop, type PatternCall } from './patterns';
 import { getActiveServiceIds } from './serviceCalendar';
 import type { Timetable } from './timetable';
 
@@ -36,22 +36,29 @@ interface Boarding {
   row: number;
 }
 
+/**
+ * Consecutive calls at `stopIndexes` are one visit, which departs from its first call that allows pickup.
+ * A visit that ends the trip has no departure.
+ */
+function isDepartureCall({ pattern, callIndex }: PatternCall, stopIndexes: readonly number[]): boolean {
+  const isVisitCall = (index: number) => stopIndexes.includes(pattern.stopIndexes[index]);
+  const allowsPickup = (index: number) => (pattern.flags[index] & CALL_PICKUP) !== 0;
+  for (let index = callIndex - 1; index >= 0 && isVisitCall(index); index--) {
+    if (allowsPickup(index)) return false;
+  }
+  const laterStopIndexes = pattern.stopIndexes.subarray(callIndex + 1);
+  return allowsPickup(callIndex) && laterStopIndexes.some((stopIndex) => !stopIndexes.includes(stopIndex));
+}
+
 /** Lists the calls at which a passenger can board, whatever their service. */
 function listBoardings(timetable: Timetable, stopIndexes: readonly number[]): Boarding[] {
-  const { calls } = timetable;
-  const boardings: Boarding[] = [];
-  for (const stopIndex of stopIndexes) {
-    for (const { pattern, callIndex } of getPatternCallsByStop(timetable)[stopIndex]) {
-      // Consecutive calls at `stopIndexes` are one visit, which departs from the first that allows pickup.
-      const followsBoarding = callIndex > 0 && stopIndexes.includes(pattern.stopIndexes[callIndex - 1]);
-      for (const tripIndex of pattern.tripIndexes) {
-        const row = calls.tripOffsets[tripIndex] + callIndex;
-        if (!isPickupAllowed(calls, row) || (followsBoarding && isPickupAllowed(calls, row - 1))) break;
-        boardings.push({ tripIndex, row });
-      }
-    }
-  }
-  return boardings;
+  const { tripOffsets } = timetable.calls;
+  return stopIndexes
+    .flatMap((stopIndex) => getPatternCallsByStop(timetable)[stopIndex])
+    .filter((patternCall) => isDepartureCall(patternCall, stopIndexes))
+    .flatMap(({ pattern, callIndex }) =>
+      pattern.tripIndexes.map((tripIndex) => ({ tripIndex, row: tripOffsets[tripIndex] + callIndex })),
+    );
 }
 
 function listServiceDateDepartures(

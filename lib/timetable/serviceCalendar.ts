@@ -61,7 +61,7 @@ export function getHolidayLabel(timetable: Timetable, date: ServiceDate): string
 }
 
 /** A feed without holiday names still marks a holiday, by adding a service of another day type. */
-function isOrdinaryDate(timetable: Timetable, date: ServiceDate, dayType: DayType): boolean {
+export function isOrdinaryDate(timetable: Timetable, date: ServiceDate, dayType: DayType): boolean {
   if (getDayType(date) !== dayType || getHolidayLabel(timetable, date) !== null) return false;
   return !timetable.services.some((service) => service.dayType !== dayType && isServiceActive(service, date));
 }
