@@ -17,7 +17,11 @@ export function isInsidePolygon(point: Coordinates, polygon: readonly Coordinate
 }
 
 /** Uses an equirectangular projection at `point`, which is accurate at the scale of an island. */
-function findNearestPointOnSegment(point: Coordinates, start: Coordinates, end: Coordinates): Coordinates {
+export function findNearestPointOnSegment(
+  point: Coordinates,
+  start: Coordinates,
+  end: Coordinates,
+): Coordinates {
   const longitudeScale = Math.cos(point.lat * RADIANS_PER_DEGREE);
   const segmentX = (end.lon - start.lon) * longitudeScale;
   const segmentY = end.lat - start.lat;
