@@ -8,6 +8,7 @@ import { parseLocationKey } from '../timetable/locationRef';
 // Link parameters can come from outside the app, so every route parses them with one of these schemas.
 
 const idSchema = z.string().min(1);
+const flagSchema = z.stringbool().default(false);
 const integerSchema = z
   .string()
   .regex(/^\d{1,4}$/)
@@ -28,14 +29,24 @@ function toPlanQuery({ from, to, date, time, mode }: z.infer<typeof planQuerySch
   return { origin: from, destination: to, date, timeMinutes: time, mode };
 }
 
-export const searchLinkSchema = z.object({ field: z.enum(['origin', 'destination', 'dayTripOrigin']) });
+export const searchLinkSchema = z.discriminatedUnion('field', [
+  z.object({ field: z.enum(['origin', 'destination']) }),
+  z.object({ field: z.literal('dayTripOrigin'), date: serviceDateSchema }),
+]);
 
-export const resultsLinkSchema = planQuerySchema.transform((params) => ({ query: toPlanQuery(params) }));
+export type SearchTarget = z.infer<typeof searchLinkSchema>;
 
-export const itineraryLinkSchema = itineraryParamsSchema.transform((params) => ({
-  query: toPlanQuery(params),
-  itineraryId: params.itineraryId,
-}));
+export const resultsLinkSchema = planQuerySchema
+  .extend({ isReturn: flagSchema })
+  .transform((params) => ({ query: toPlanQuery(params), isReturn: params.isReturn }));
+
+export const itineraryLinkSchema = itineraryParamsSchema
+  .extend({ isReturn: flagSchema })
+  .transform((params) => ({
+    query: toPlanQuery(params),
+    isReturn: params.isReturn,
+    itineraryId: params.itineraryId,
+  }));
 
 export const driverCardLinkSchema = itineraryParamsSchema
   .extend({ legIndex: integerSchema })

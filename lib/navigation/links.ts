@@ -3,6 +3,7 @@ import type { Href } from 'expo-router';
 import type { DayQuery, PlanQuery } from '../planner/types';
 import type { ServiceDate } from '../timetable/calendar';
 import { formatLocationKey, type LocationRef } from '../timetable/locationRef';
+import type { SearchTarget } from './linkSchemas';
 
 // Each function builds the link that the matching schema in linkSchemas.ts parses.
 
@@ -14,12 +15,25 @@ function formatPlanQuery(query: PlanQuery) {
   return { ...formatDayQuery(query), time: String(query.timeMinutes), mode: query.mode };
 }
 
-export function createResultsLink(query: PlanQuery): Href {
-  return { pathname: '/results', params: formatPlanQuery(query) };
+/** `isReturn` marks the way back of a trip, for which the screen offers no further return. */
+export function formatResultsParams(query: PlanQuery, { isReturn = false } = {}) {
+  return { ...formatPlanQuery(query), isReturn: String(isReturn) };
 }
 
-export function createItineraryLink(query: PlanQuery, itineraryId: string): Href {
-  return { pathname: '/itinerary', params: { ...formatPlanQuery(query), itineraryId } };
+export function createSearchLink(target: SearchTarget): Href {
+  return { pathname: '/search', params: target };
+}
+
+export function createResultsLink(query: PlanQuery, options?: { isReturn: boolean }): Href {
+  return { pathname: '/results', params: formatResultsParams(query, options) };
+}
+
+export function createItineraryLink(
+  query: PlanQuery,
+  itineraryId: string,
+  options?: { isReturn: boolean },
+): Href {
+  return { pathname: '/itinerary', params: { ...formatResultsParams(query, options), itineraryId } };
 }
 
 /** `legIndex` is the bus leg whose alighting stop the card shows. */

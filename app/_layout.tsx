@@ -1,0 +1,6 @@
+import * as SplashScreen from 'expo-splash-screen';
+
+export { RecoveryScreen as ErrorBoundary } from '../components/shell/RecoveryScreen';
+export { RootLayout as default } from '../components/shell/RootLayout';
+
+void SplashScreen.preventAutoHideAsync();

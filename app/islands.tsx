@@ -1,0 +1,1 @@
+export { IslandChooserScreen as default } from '../components/islands/IslandChooserScreen';

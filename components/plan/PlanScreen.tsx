@@ -1,0 +1,75 @@
+import { useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View, type ScrollView } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
+
+import { usePlanForm, type NamedLocation } from '../../lib/plan-form/PlanFormProvider';
+import { useSettings } from '../../lib/settings/useSettings';
+import { spacing } from '../../lib/theme';
+import type { Timetable } from '../../lib/timetable/timetable';
+import { TimetableGate } from '../islands/TimetableGate';
+import { HeroScrollView, ListRow, RowGroup, SampleNotice, SectionLabel, ValidityNotice } from '../ui';
+import { LocationOptionList } from './LocationOptionList';
+import { PlanFormCard } from './PlanFormCard';
+import { HERO_OVERLAP, PlanHero } from './PlanHero';
+import { RecentSearches } from './RecentSearches';
+import { useLocationOptions } from './useLocationOptions';
+import { usePlanActions } from './usePlanActions';
+
+const SUGGESTION_COUNT = 8;
+
+function PlanContent({ timetable }: { timetable: Timetable }) {
+  const { t } = useTranslation();
+  const { form } = usePlanForm();
+  const actions = usePlanActions(timetable);
+  const { options } = useLocationOptions('', SUGGESTION_COUNT);
+  const scrollViewRef = useRef<ScrollView>(null);
+  const isMotionReduced = useReducedMotion();
+
+  function selectSuggestion(location: NamedLocation) {
+    actions.applySuggestion(location);
+    scrollViewRef.current?.scrollTo({ y: 0, animated: !isMotionReduced });
+  }
+
+  return (
+    <HeroScrollView ref={scrollViewRef} hero={<PlanHero timetable={timetable} />}>
+      <View style={styles.content}>
+        <ValidityNotice validity={actions.validity} today={actions.now.date} />
+        <SampleNotice provenance={timetable.provenance} />
+        <PlanFormCard actions={actions} />
+        <RowGroup>
+          <ListRow
+            icon="sunny"
+            title={t('plan.dayTrips')}
+            subtitle={
+              form.origin ? t('plan.dayTripsFrom', { origin: form.origin.name }) : t('plan.dayTripsHint')
+            }
+            onPress={actions.openDayTrips}
+          />
+        </RowGroup>
+        <RecentSearches timetable={timetable} onSelect={actions.repeatSearch} />
+        <SectionLabel>{t('plan.suggestions')}</SectionLabel>
+        <LocationOptionList options={options} onSelect={selectSuggestion} />
+      </View>
+    </HeroScrollView>
+  );
+}
+
+export function PlanScreen() {
+  const { activeIslandId } = useSettings();
+  if (activeIslandId === null) return null;
+  return (
+    <TimetableGate islandId={activeIslandId} isTab>
+      {(timetable) => <PlanContent timetable={timetable} />}
+    </TimetableGate>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: {
+    gap: spacing.md,
+    marginTop: -HERO_OVERLAP,
+    paddingHorizontal: spacing.screenMargin,
+    paddingBottom: spacing.xl,
+  },
+});
