@@ -32,6 +32,8 @@ export async function* readCsvRows(input: Readable, file: string, delimiter = ',
     record_delimiter: ['\r\n', '\n', '\r'],
     info: true,
     trim: true,
+    skip_empty_lines: true,
+    skip_records_with_empty_values: true,
     relax_column_count: true,
     relax_quotes: true,
     max_record_size: MAX_ROW_BYTES,
@@ -45,8 +47,7 @@ export async function* readCsvRows(input: Readable, file: string, delimiter = ',
         const message = 'The file is not UTF-8 text; save it as "CSV UTF-8"';
         throw new SourceError({ file, line: info.lines }, message, invalidCell);
       }
-      const cells = record.map((cell) => cell.trim());
-      if (cells.some((cell) => cell !== '')) yield { cells, line: info.lines };
+      yield { cells: record.map((cell) => cell.trim()), line: info.lines };
     }
   } catch (error) {
     if (!(error instanceof CsvError)) throw error;

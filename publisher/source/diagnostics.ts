@@ -1,3 +1,4 @@
+import { isSystemError } from '../systemError';
 import type { SourceLocation } from './sourceModel';
 
 /** An error stops publication. A note reports a correction that the publisher made. */
@@ -44,13 +45,14 @@ export class Diagnostics {
     this.add('note', location, message, value);
   }
 
-  /** Records a `SourceError` thrown by `read` and returns null. Any other error propagates. */
+  /** Records a `SourceError` or file system error of `read` and returns null. Any other error propagates. */
   async catchSourceError<Result>(read: () => Promise<Result>): Promise<Result | null> {
     try {
       return await read();
     } catch (error) {
-      if (!(error instanceof SourceError)) throw error;
-      this.addError(error.location, error.message, error.value);
+      if (error instanceof SourceError) this.addError(error.location, error.message, error.value);
+      else if (isSystemError(error)) this.addError({ file: error.path ?? '.' }, error.message);
+      else throw error;
       return null;
     }
   }

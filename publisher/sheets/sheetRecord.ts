@@ -1,0 +1,119 @@
+import type { CsvRow } from '../source/csv';
+import type { Diagnostics } from '../source/diagnostics';
+import type { SourceLocation } from '../source/sourceModel';
+import { toKey, type CellFormat } from './cellValues';
+import { listFilledCells, readSheet, type SheetDirectory } from './sheetFile';
+
+interface Field {
+  text: string;
+  line: number;
+}
+
+/** The named values of one record. Each getter reports its own errors. */
+export class SheetRecord<Name extends string> {
+  constructor(
+    readonly location: SourceLocation,
+    private readonly fields: ReadonlyMap<Name, Field>,
+    private readonly diagnostics: Diagnostics,
+  ) {}
+
+  getText(name: Name): string {
+    return this.fields.get(name)?.text ?? '';
+  }
+
+  getLocation(name: Name): SourceLocation {
+    return { file: this.location.file, line: this.fields.get(name)?.line ?? this.location.line };
+  }
+
+  /** Returns undefined for a blank or invalid value. */
+  getOptional<Value>(name: Name, format: CellFormat<Value>): Value | undefined {
+    const text = this.getText(name);
+    if (text === '') return undefined;
+    const value = format.parse(text);
+    if (value !== null) return value;
+    this.diagnostics.addError(this.getLocation(name), `"${name}" must be ${format.expectation}`, text);
+    return undefined;
+  }
+
+  /** Returns undefined for a blank or invalid value. */
+  getRequired<Value>(name: Name, format: CellFormat<Value>): Value | undefined {
+    if (this.getText(name) === '') this.diagnostics.addError(this.getLocation(name), `"${name}" is required`);
+    return this.getOptional(name, format);
+  }
+}
+
+const NAME_SYNONYMS = new Map([
+  ['color', 'colour'],
+  ['latitude', 'lat'],
+  ['longitude', 'lon'],
+]);
+
+const EXTRA_CELL_HINT = 'quote a value that contains the separator';
+
+function findName<Name extends string>(names: readonly Name[], cell: string): Name | undefined {
+  const key = toKey(cell).replaceAll(' ', '');
+  return names.find((name) => name.replaceAll(' ', '') === (NAME_SYNONYMS.get(key) ?? key));
+}
+
+/** Reads a sheet with a header row and one record a row. Returns null when the file is unreadable. */
+export async function readColumnRecords<Name extends string>(
+  directory: SheetDirectory,
+  file: string,
+  columns: { required: readonly Name[]; optional: readonly Name[] },
+): Promise<SheetRecord<Name>[] | null> {
+  const { diagnostics } = directory;
+  const sheet = await readSheet(directory, file, {
+    description: `a header row with the columns ${columns.required.join(', ')}`,
+    matches: (cells) => columns.required.every((name) => cells.some((cell) => findName([name], cell))),
+  });
+  if (!sheet) return null;
+
+  const header = sheet.rows[sheet.headerIndex];
+  const names = [...columns.required, ...columns.optional];
+  const indexByName = new Map<Name, number>();
+  header.cells.forEach((cell, index) => {
+    if (cell === '' || toKey(cell) === 'notes') return;
+    const name = findName(names, cell);
+    const location = { file, line: header.line };
+    // Ignoring a misspelt optional column would silently change the timetable.
+    if (!name) diagnostics.addError(location, `Unknown column; expected ${names.join(', ')} or notes`, cell);
+    else if (indexByName.has(name)) diagnostics.addError(location, 'Duplicate column', cell);
+    else indexByName.set(name, index);
+  });
+
+  return sheet.rows.slice(sheet.headerIndex + 1).map(({ cells, line }) => {
+    const extraCell = cells.find((cell, index) => cell !== '' && !header.cells[index]);
+    if (extraCell !== undefined) {
+      diagnostics.addError({ file, line }, `A cell has no column header; ${EXTRA_CELL_HINT}`, extraCell);
+    }
+    const fields = new Map(
+      [...indexByName].map(([name, index]) => [name, { text: cells[index] ?? '', line }]),
+    );
+    return new SheetRecord({ file, line }, fields, diagnostics);
+  });
+}
+
+/** Reads rows of a field name and one value. A row with a single cell of other text is a title. */
+export function readFieldRecord<Name extends string>(
+  rows: CsvRow[],
+  file: string,
+  names: readonly Name[],
+  diagnostics: Diagnostics,
+): SheetRecord<Name> {
+  const fields = new Map<Name, Field>();
+  for (const row of rows) {
+    const [label, text = '', extraCell] = listFilledCells(row);
+    const name = findName(names, label);
+    const location = { file, line: row.line };
+    if (!name) {
+      if (text !== '') diagnostics.addError(location, `Unknown row; expected ${names.join(', ')}`, label);
+    } else if (fields.has(name)) {
+      diagnostics.addError(location, 'Duplicate row', label);
+    } else {
+      fields.set(name, { text, line: row.line });
+      if (extraCell)
+        diagnostics.addError(location, `"${name}" takes one value; ${EXTRA_CELL_HINT}`, extraCell);
+    }
+  }
+  return new SheetRecord({ file }, fields, diagnostics);
+}
