@@ -5,6 +5,6 @@ import type { TileSource } from '../../lib/map/tileSource';
 export function createFakeTileSource(fakeServerUrl: string): TileSource | null {
   return createHttpTileSource({
     urlTemplate: `${fakeServerUrl}/tiles/{z}/{x}/{y}.png`,
-    attribution: 'Illustrative terrain',
+    attribution: 'Illustrative terrain · © OpenStreetMap contributors',
   });
 }

@@ -37,7 +37,7 @@ const COASTS = ISLANDS.map(({ outline }) => {
 });
 
 /** Returns a repeatable value from -1 to 1 for a pair of integers. */
-export function hashCell(column: number, row: number): number {
+function hashCell(column: number, row: number): number {
   let hash = Math.imul(column, 374761393) + Math.imul(row, 668265263);
   hash = Math.imul(hash ^ (hash >>> 13), 1274126177);
   return (hash ^ (hash >>> 16)) / 2 ** 31;
@@ -58,7 +58,7 @@ function getValueNoise(x: number, y: number): number {
 }
 
 /** Sums rotated octaves of noise, from `wavelengthMeters` down. The result is roughly from -1 to 1. */
-export function getFractalNoise(point: Point, wavelengthMeters: number, octaveCount: number): number {
+function getFractalNoise(point: Point, wavelengthMeters: number, octaveCount: number): number {
   let x = (point.x * METERS_PER_MAP_UNIT) / wavelengthMeters;
   let y = (point.y * METERS_PER_MAP_UNIT) / wavelengthMeters;
   let sum = 0;

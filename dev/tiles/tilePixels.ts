@@ -11,8 +11,8 @@ const SAMPLE_STEP = 4;
 /** One extra sample on each side gives slopes that agree across tile edges. */
 const GRID_SIZE = TILE_PIXELS / SAMPLE_STEP + 3;
 
-const DEEP_SEA: Rgb = [200, 222, 228];
-const SHALLOW_SEA: Rgb = [224, 239, 240];
+const DEEP_SEA: Rgb = [207, 226, 230];
+const SHALLOW_SEA: Rgb = [227, 240, 241];
 const WATER_LINE: Rgb = [178, 208, 216];
 const COAST_LINE: Rgb = [160, 180, 160];
 const LOWLAND: Rgb = [243, 242, 224];

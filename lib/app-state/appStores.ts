@@ -2,11 +2,14 @@ import { QueryClient } from '@tanstack/react-query';
 import { createContext, use } from 'react';
 
 import { DatasetStore, type DatasetStoreDependencies } from '../datasets/datasetStore';
+import { OfflineMapStore, type OfflineMapStoreDependencies } from '../map/offlineMapStore';
 import { RecentSearchStore } from '../saved-items/recentSearchStore';
 import { createSavedPlaceStore, createSavedTripStore } from '../saved-items/savedItemStore';
 import { SettingsStore } from '../settings/settingsStore';
 
-export function createAppStores(dependencies: Omit<DatasetStoreDependencies, 'queryClient'>) {
+export function createAppStores(
+  dependencies: Omit<DatasetStoreDependencies, 'queryClient'> & OfflineMapStoreDependencies,
+) {
   const queryClient = new QueryClient({ defaultOptions: { queries: { networkMode: 'always' } } });
   return {
     queryClient,
@@ -15,6 +18,7 @@ export function createAppStores(dependencies: Omit<DatasetStoreDependencies, 'qu
     savedPlaceStore: createSavedPlaceStore(),
     savedTripStore: createSavedTripStore(),
     recentSearchStore: new RecentSearchStore(),
+    offlineMapStore: new OfflineMapStore(dependencies),
   };
 }
 

@@ -25,6 +25,15 @@ export interface OfflineDownloadOptions {
   onProgress(status: OfflineMapStatus): void;
 }
 
+export function isMapComplete({ savedTileCount, tileCount }: OfflineMapStatus): boolean {
+  return savedTileCount === tileCount;
+}
+
+/** Rounds down, so that only a complete map reaches 100. */
+export function getSavedPercent({ savedTileCount, tileCount }: OfflineMapStatus): number {
+  return Math.floor((100 * savedTileCount) / tileCount);
+}
+
 interface CacheTotals {
   missingCount: number;
   storedCount: number;

@@ -1,3 +1,52 @@
 import type { Translations } from '../en';
 
-export const map: Translations['map'] = {};
+export const map: Translations['map'] = {
+  canvasLabel: 'Interaktive Karte von {{island}}',
+  zoomIn: 'Vergrößern',
+  zoomOut: 'Verkleinern',
+  recentre: 'Karte zentrieren',
+  outlineCredit: '© OpenStreetMap-Mitwirkende',
+  stopCount_one: '{{count}} Haltestelle',
+  stopCount_other: '{{count}} Haltestellen',
+  routeCount_one: '{{count}} Linie',
+  routeCount_other: '{{count}} Linien',
+  walkOnly: 'Zu Fuß',
+  showStops: 'Liste der Haltestellen anzeigen',
+  hideStops: 'Liste der Haltestellen ausblenden',
+  closeStop: 'Haltestelle schließen',
+  allDepartures: 'Alle Abfahrten',
+  listTitle: {
+    island: 'Haltestellen von A bis Z',
+    route: 'Haltestellen der Reihe nach',
+    itinerary: 'Haltestellen dieser Fahrt',
+    stop: 'Diese und nahe Haltestellen',
+  },
+  boardRoute: 'In Linie {{route}} einsteigen',
+  shareCoordinates: 'Koordinaten von {{name}} teilen',
+  shareFailed: 'Die Koordinaten konnten nicht geteilt werden.',
+  offline: {
+    save: 'Karte offline speichern',
+    resume: 'Karte weiter speichern',
+    estimate: 'Etwa {{size}}',
+    remaining: '{{percent}} % gespeichert, noch etwa {{size}}',
+    saving: 'Karte von {{island}} wird gespeichert',
+    progress: '{{percent}} %, noch etwa {{size}}',
+    cancel: 'Speichern der Karte anhalten',
+    saved: 'Karte von {{island}} ist offline verfügbar',
+    failed: 'Speichern unterbrochen. Prüfe Verbindung und Speicherplatz.',
+    needsConnection: 'Geh online, um die Detailkarte zu speichern',
+  },
+  storage: {
+    title: 'Offline-Karten',
+    complete: 'Offline verfügbar · {{size}}',
+    partial: 'Teilweise gespeichert · {{size}}',
+    empty: 'Nicht gespeichert',
+    delete: 'Karte von {{island}} löschen',
+    confirmTitle: 'Karte von {{island}} löschen?',
+    confirmMessage:
+      'Das gibt {{size}} frei. Zum erneuten Speichern brauchst du Internet. Die Fahrpläne bleiben erhalten.',
+    confirm: 'Karte löschen',
+    deleted: 'Karte von {{island}} gelöscht',
+    deleteFailed: 'Die Karte konnte nicht gelöscht werden. Versuche es noch einmal.',
+  },
+};

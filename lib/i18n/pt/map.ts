@@ -1,3 +1,52 @@
 import type { Translations } from '../en';
 
-export const map: Translations['map'] = {};
+export const map: Translations['map'] = {
+  canvasLabel: 'Mapa interativo: {{island}}',
+  zoomIn: 'Aproximar',
+  zoomOut: 'Afastar',
+  recentre: 'Voltar a centrar o mapa',
+  outlineCredit: '© Contribuidores do OpenStreetMap',
+  stopCount_one: '{{count}} paragem',
+  stopCount_other: '{{count}} paragens',
+  routeCount_one: '{{count}} carreira',
+  routeCount_other: '{{count}} carreiras',
+  walkOnly: 'A pé',
+  showStops: 'Mostrar a lista de paragens',
+  hideStops: 'Ocultar a lista de paragens',
+  closeStop: 'Fechar esta paragem',
+  allDepartures: 'Todas as partidas',
+  listTitle: {
+    island: 'Paragens de A a Z',
+    route: 'Paragens por ordem',
+    itinerary: 'Paragens desta viagem',
+    stop: 'Esta paragem e as mais próximas',
+  },
+  boardRoute: 'Entrar na carreira {{route}}',
+  shareCoordinates: 'Partilhar as coordenadas de {{name}}',
+  shareFailed: 'Não foi possível partilhar as coordenadas.',
+  offline: {
+    save: 'Guardar o mapa para usar offline',
+    resume: 'Continuar a guardar o mapa',
+    estimate: 'Cerca de {{size}}',
+    remaining: '{{percent}}% guardado, faltam cerca de {{size}}',
+    saving: 'A guardar o mapa: {{island}}',
+    progress: '{{percent}}%, faltam cerca de {{size}}',
+    cancel: 'Parar de guardar o mapa',
+    saved: '{{island}}: mapa guardado para usar offline',
+    failed: 'A transferência parou. Verifique a ligação e o espaço livre.',
+    needsConnection: 'Ligue-se à internet para guardar o mapa detalhado',
+  },
+  storage: {
+    title: 'Mapas offline',
+    complete: 'Guardado para usar offline · {{size}}',
+    partial: 'Guardado em parte · {{size}}',
+    empty: 'Não guardado',
+    delete: 'Apagar o mapa: {{island}}',
+    confirmTitle: '{{island}}: apagar o mapa?',
+    confirmMessage:
+      'Liberta {{size}}. Vai precisar de ligação à internet para o guardar de novo. Os horários não são afetados.',
+    confirm: 'Apagar mapa',
+    deleted: '{{island}}: mapa apagado',
+    deleteFailed: 'Não foi possível apagar o mapa. Tente de novo.',
+  },
+};

@@ -1,0 +1,118 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { useIsBillingAvailable } from '../../lib/billing/useIsBillingAvailable';
+import { findIsland } from '../../lib/islands';
+import { radii, spacing, useTheme } from '../../lib/theme';
+import { AppText, Button, Card, Icon, IconCircle, IslandSilhouette } from '../ui';
+import { usePassActions } from './usePassActions';
+
+const BENEFITS = [
+  { key: 'network', icon: 'map-outline' },
+  { key: 'offline', icon: 'cloud-offline-outline' },
+  { key: 'support', icon: 'heart-outline' },
+] as const;
+const ILLUSTRATION_SIZE = { width: 84, height: 56 };
+/** Above this font scale the title needs the card's whole width. */
+const MAX_ILLUSTRATED_FONT_SCALE = 1.3;
+
+function Illustration({ islandId }: { islandId: string | null }) {
+  const island = islandId === null ? undefined : findIsland(islandId);
+  return (
+    <View style={styles.illustration}>
+      {island && (
+        <View style={StyleSheet.absoluteFill}>
+          <IslandSilhouette outline={island.outline} {...ILLUSTRATION_SIZE} color="heroIsland" />
+        </View>
+      )}
+      <Icon name="location" size={26} color="heroAccent" />
+    </View>
+  );
+}
+
+function UnavailableMessage() {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  return (
+    <View accessible aria-live="polite" style={[styles.unavailable, { borderColor: colors.heroSurface }]}>
+      <IconCircle name="bag-remove-outline" tone="hero" />
+      <View style={styles.fill}>
+        <AppText variant="smallStrong" color="onHero">
+          {t('pass.unavailable')}
+        </AppText>
+        <AppText variant="caption" color="onHeroMuted">
+          {t('pass.unavailableNote')}
+        </AppText>
+      </View>
+    </View>
+  );
+}
+
+/** Offers the pass. It names no price: the store's own sheet shows it. `islandId` picks the illustration. */
+export function UnlockCard({ islandId }: { islandId: string | null }) {
+  const { t } = useTranslation();
+  const { fontScale } = useWindowDimensions();
+  const isBillingAvailable = useIsBillingAvailable();
+  const { pendingAction, runAction } = usePassActions();
+  return (
+    <Card isHero style={styles.card}>
+      <View style={styles.row}>
+        <View style={styles.fill}>
+          <AppText variant="overline" color="heroAccent">
+            {t('pass.name')}
+          </AppText>
+          <AppText role="heading" variant="title" color="onHero">
+            {t('pass.title')}
+          </AppText>
+        </View>
+        {fontScale <= MAX_ILLUSTRATED_FONT_SCALE && <Illustration islandId={islandId} />}
+      </View>
+      <View style={styles.benefits}>
+        {BENEFITS.map(({ key, icon }) => (
+          <View key={key} style={styles.row}>
+            <Icon name={icon} size={18} color="heroAccent" />
+            <AppText variant="small" color="onHeroMuted" style={styles.fill}>
+              {t(`pass.benefits.${key}`)}
+            </AppText>
+          </View>
+        ))}
+      </View>
+      {isBillingAvailable ? (
+        <Button
+          variant="heroPrimary"
+          label={t('pass.purchase')}
+          isBusy={pendingAction === 'purchase'}
+          isDisabled={pendingAction === 'restore'}
+          onPress={() => runAction('purchase')}
+        />
+      ) : (
+        <UnavailableMessage />
+      )}
+      <Button
+        variant="heroSecondary"
+        isCompact
+        label={t('pass.restore')}
+        isBusy={pendingAction === 'restore'}
+        isDisabled={pendingAction === 'purchase'}
+        onPress={() => runAction('restore')}
+      />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: spacing.sm, padding: spacing.screenMargin },
+  row: { flexDirection: 'row', alignItems: 'center', gap: 10 },
+  fill: { flex: 1, gap: 2 },
+  illustration: { ...ILLUSTRATION_SIZE, alignItems: 'center', paddingTop: spacing.xs },
+  benefits: { gap: spacing.sm, marginTop: spacing.xs, marginBottom: spacing.sm },
+  unavailable: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    padding: spacing.md,
+    borderWidth: 1,
+    borderRadius: radii.button,
+    borderCurve: 'continuous',
+  },
+});
