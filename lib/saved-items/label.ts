@@ -11,6 +11,8 @@ const MAX_LABEL_CODE_UNITS = 1200;
 const GRAPHEME_PATTERN =
   /[\u{1F1E6}-\u{1F1FF}]{2}|.(?:\p{M}|\p{Emoji_Modifier}|[\u{E0020}-\u{E007F}]|\u200C|\u200D\p{Extended_Pictographic}?)*/gu;
 
+const VISIBLE_CHARACTER_PATTERN = /[^\s\p{Cf}\p{Cc}]/u;
+
 function normalizeLabel(text: string): string {
   return text.normalize('NFC').replace(/\s+/g, ' ').trim();
 }
@@ -25,7 +27,7 @@ export function countLabelCharacters(text: string): number {
 
 export function findLabelProblem(text: string): 'empty' | 'tooLong' | null {
   const label = normalizeLabel(text);
-  if (label === '') return 'empty';
+  if (!VISIBLE_CHARACTER_PATTERN.test(label)) return 'empty';
   const isTooLong = label.length > MAX_LABEL_CODE_UNITS || splitGraphemes(label).length > MAX_LABEL_LENGTH;
   return isTooLong ? 'tooLong' : null;
 }
