@@ -1,0 +1,47 @@
+import { readFile } from 'node:fs/promises';
+import path from 'node:path';
+import { parse as parseQueryString } from 'node:querystring';
+import { PassThrough } from 'node:stream';
+
+import type { FastifyInstance } from 'fastify';
+import { z } from 'zod';
+
+import { readPublishedDatasets } from '../readPublishedDatasets';
+import { createScenarioResponse, scenarioSchema, type DatasetScenario } from './datasetScenarios';
+
+/** Selects a scenario for one request, as a query string. Parallel tests use it and share no state. */
+export const SCENARIO_HEADER = 'x-dataset-scenario';
+
+/** Adds `/controls` to the dataset server. Under the `normal` scenario, the server's own routes answer. */
+export function registerDatasetControls(server: FastifyInstance, datasetDirectory: string): void {
+  let selectedScenario: DatasetScenario = { name: 'normal' };
+
+  server.get('/controls', async (_request, reply) =>
+    reply.type('text/html').send(await readFile(path.join(__dirname, 'controls.html'))),
+  );
+
+  server.get('/controls/scenario', async () => selectedScenario);
+
+  server.put('/controls/scenario', async (request, reply) => {
+    const scenario = scenarioSchema.safeParse(request.query);
+    if (!scenario.success) return reply.code(400).send({ error: z.prettifyError(scenario.error) });
+    selectedScenario = scenario.data;
+    return selectedScenario;
+  });
+
+  server.addHook('onRequest', async (request, reply) => {
+    if (!request.url.startsWith('/datasets/')) return;
+    const header = request.headers[SCENARIO_HEADER];
+    const scenario = scenarioSchema.safeParse(header ? parseQueryString(String(header)) : selectedScenario);
+    if (!scenario.success) return reply.code(400).send({ error: z.prettifyError(scenario.error) });
+    if (scenario.data.name === 'normal') return;
+
+    const datasets = readPublishedDatasets(datasetDirectory);
+    const { status, body, isStalled } = createScenarioResponse(datasets, scenario.data, request.url);
+    reply.code(status).type('application/json');
+    if (!isStalled) return reply.send(body);
+    const unendingStream = new PassThrough();
+    unendingStream.write(body);
+    return reply.send(unendingStream);
+  });
+}
