@@ -32,7 +32,7 @@ function restrictImports(files, patterns) {
 module.exports = defineConfig([
   globalIgnores([
     '{android,ios,build,dist,test-results,playwright-report}/',
-    'dev/public/',
+    'dev/{dist,public}/',
     '**/.expo/',
     '**/expo-env.d.ts',
   ]),

@@ -1,5 +1,5 @@
 const sharedOptions = {
-  modulePathIgnorePatterns: ['<rootDir>/(bench|build|dist|android|ios)/'],
+  modulePathIgnorePatterns: ['<rootDir>/(bench|build|dist|dev/dist|android|ios)/'],
 };
 
 const nodeProject = {
@@ -10,11 +10,10 @@ const nodeProject = {
   setupFiles: ['<rootDir>/tests/setup/mockAsyncStorage.js'],
 };
 
-function createPlatformProject(platform, testMatch) {
+function createPlatformProject(platform) {
   return {
     ...sharedOptions,
     preset: `jest-expo/${platform}`,
-    testMatch,
     testEnvironment: '<rootDir>/tests/setup/environment.js',
     resolver: '<rootDir>/tests/setup/resolver.js',
     setupFiles: [
@@ -38,16 +37,21 @@ function createPlatformProject(platform, testMatch) {
   };
 }
 
-const SCREEN_TESTS = '<rootDir>/tests/screens/**/*.test.ts?(x)';
 /** Tests of hooks, components and native adapters need React Native, and one platform is enough. */
-const REACT_NATIVE_UNIT_TESTS = '<rootDir>/**/__tests__/**/*.test.tsx';
+const reactNativeProject = {
+  ...createPlatformProject('ios'),
+  displayName: 'react-native',
+  testMatch: ['<rootDir>/**/__tests__/**/*.test.tsx'],
+};
+
+const screenProjects = ['ios', 'android'].map((platform) => ({
+  ...createPlatformProject(platform),
+  testMatch: ['<rootDir>/tests/screens/**/*.test.ts?(x)'],
+  globalSetup: '<rootDir>/tests/setup/globalSetup.js',
+}));
 
 module.exports = {
-  projects: [
-    nodeProject,
-    createPlatformProject('ios', [SCREEN_TESTS, REACT_NATIVE_UNIT_TESTS]),
-    createPlatformProject('android', [SCREEN_TESTS]),
-  ],
+  projects: [nodeProject, reactNativeProject, ...screenProjects],
   // With a cold transform cache, the first screen test of a file compiles the whole app.
   testTimeout: 120_000,
 };

@@ -1,0 +1,44 @@
+import type { Page } from '@playwright/test';
+
+import { MAX_FONT_SIZE } from '../../lib/theme/tokens';
+
+export const OFFLINE_KEY = 'preview/offline';
+export const DEFAULT_LOCALE = 'en';
+export const DEFAULT_PHONE_WIDTH = 390;
+export const MIN_PHONE_WIDTH = 320;
+
+/** The narrowest phones are short and have a home button. Wider ones have a notch and a home indicator. */
+export function getPhoneMetrics(width: number) {
+  return width <= MIN_PHONE_WIDTH
+    ? { viewport: { width, height: 568 }, insets: { top: 20, bottom: 0 } }
+    : { viewport: { width, height: 844 }, insets: { top: 47, bottom: 34 } };
+}
+
+export async function emulateSafeArea(page: Page, width: number): Promise<void> {
+  const session = await page.context().newCDPSession(page);
+  await session.send('Emulation.setSafeAreaInsetsOverride', { insets: getPhoneMetrics(width).insets });
+}
+
+/** NetInfo reads `navigator.onLine`. Playwright's own offline mode would also block a reload of the page. */
+export async function emulateConnectivity(page: Page): Promise<void> {
+  await page.addInitScript((offlineKey) => {
+    Object.defineProperty(navigator, 'onLine', { get: () => localStorage.getItem(offlineKey) !== 'true' });
+  }, OFFLINE_KEY);
+}
+
+/** Scales text as a phone does: icons keep their size, and `AppText` stops growing at `MAX_FONT_SIZE`. */
+export async function emulateFontScale(page: Page, fontScale: number): Promise<void> {
+  const rules = [`body, input, textarea { text-size-adjust: ${fontScale * 100}% }`];
+  for (let fontSize = Math.ceil(MAX_FONT_SIZE / fontScale); fontSize <= MAX_FONT_SIZE; fontSize++) {
+    rules.push(
+      `[style*="font-size: ${fontSize}px"] { text-size-adjust: ${(MAX_FONT_SIZE / fontSize) * 100}% }`,
+    );
+  }
+  rules.push('[style*="font-family: ionicons"] { text-size-adjust: 100% }');
+
+  await page.addInitScript((cssText) => {
+    const styleSheet = new CSSStyleSheet();
+    styleSheet.replaceSync(cssText);
+    document.adoptedStyleSheets.push(styleSheet);
+  }, rules.join('\n'));
+}
