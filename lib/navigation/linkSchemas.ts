@@ -58,7 +58,12 @@ export const driverCardLinkSchema = itineraryParamsSchema
 
 export const savedTripLinkSchema = z.object({ savedTripId: idSchema });
 
-export const routeLinkSchema = z.object({ islandId: idSchema, routeId: idSchema });
+export const routeLinkSchema = z.object({
+  islandId: idSchema,
+  routeId: idSchema,
+  directionId: integerSchema.pipe(z.literal([0, 1])).optional(),
+  date: serviceDateSchema.optional(),
+});
 
 export const stopLinkSchema = z.object({
   islandId: idSchema,

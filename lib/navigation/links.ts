@@ -2,6 +2,7 @@ import type { Href } from 'expo-router';
 
 import type { DayQuery, PlanQuery } from '../planner/types';
 import type { ServiceDate } from '../timetable/calendar';
+import type { Departure } from '../timetable/departures';
 import { formatLocationKey, type LocationRef } from '../timetable/locationRef';
 import type { SearchTarget } from './linkSchemas';
 
@@ -50,6 +51,19 @@ export function createSavedTripLink(savedTripId: string): Href {
 
 export function createRouteLink(islandId: string, routeId: string): Href {
   return { pathname: '/routes/detail', params: { islandId, routeId } };
+}
+
+/** Opens Route detail above the current screen, without the tab bar, on the timetable of `departure`. */
+export function createDepartureRouteLink({ route, directionId, serviceDate }: Departure): Href {
+  return {
+    pathname: '/route',
+    params: {
+      islandId: route.islandId,
+      routeId: route.id,
+      directionId: String(directionId),
+      date: serviceDate,
+    },
+  };
 }
 
 /** Without `date`, the screen shows today. */

@@ -1,3 +1,38 @@
 import type { Translations } from '../en';
 
-export const stop: Translations['stop'] = {};
+export const stop: Translations['stop'] = {
+  subtitle: 'Haltestelle auf {{island}}',
+  save: 'Haltestelle speichern',
+  unsave: 'Aus gespeicherten Orten entfernen',
+  savedToast: '{{name}} gespeichert',
+  removedToast: '{{name}} entfernt',
+  viewOnMap: 'Auf der Karte ansehen',
+  planFrom: 'Ab hier planen',
+  planTo: 'Hierher planen',
+  dayTrips: 'Ausflüge ab hier',
+  nextDepartures: 'Nächste Abfahrten',
+  holiday: 'Feiertag: {{name}}',
+  showEarlier_one: '{{count}} frühere Abfahrt anzeigen',
+  showEarlier_other: '{{count}} frühere Abfahrten anzeigen',
+  showDate: '{{date}} anzeigen',
+  showToday: 'Heute anzeigen',
+  checkForUpdates: 'Nach Updates suchen',
+  noDateOfType: 'Dieser Fahrplan enthält keinen weiteren solchen Tag',
+  departure: {
+    route: 'Linie {{route}} nach {{headsign}}',
+    headsign: 'nach {{headsign}}',
+    now: 'Jetzt',
+    countdown: 'in {{duration}}',
+    departed: 'Abgefahren',
+    last: 'Letzter Bus',
+    afterMidnight: 'Nach Mitternacht',
+    nightService: 'Nachtfahrt von {{weekday}}',
+    hint: 'Zeigt den Fahrplan der Linie',
+  },
+  empty: {
+    today: 'Heute fährt kein Bus mehr',
+    date: 'An diesem Tag fährt hier kein Bus ab',
+    next: 'Der nächste Bus fährt am {{date}} um {time}, Linie {{route}} nach {{headsign}}.',
+    noneLater: 'Dieser Fahrplan enthält keine spätere Abfahrt an dieser Haltestelle.',
+  },
+};

@@ -1,3 +1,38 @@
 import type { Translations } from '../en';
 
-export const stop: Translations['stop'] = {};
+export const stop: Translations['stop'] = {
+  subtitle: 'Paragem · {{island}}',
+  save: 'Guardar esta paragem',
+  unsave: 'Remover dos locais guardados',
+  savedToast: 'Paragem guardada: {{name}}',
+  removedToast: 'Paragem removida dos guardados: {{name}}',
+  viewOnMap: 'Ver no mapa',
+  planFrom: 'Partir daqui',
+  planTo: 'Chegar aqui',
+  dayTrips: 'Passeios a partir daqui',
+  nextDepartures: 'Próximas partidas',
+  holiday: 'Feriado: {{name}}',
+  showEarlier_one: 'Ver {{count}} partida anterior',
+  showEarlier_other: 'Ver {{count}} partidas anteriores',
+  showDate: 'Ver {{date}}',
+  showToday: 'Ver hoje',
+  checkForUpdates: 'Procurar atualizações',
+  noDateOfType: 'Este horário não tem mais datas desse tipo',
+  departure: {
+    route: 'Carreira {{route}} para {{headsign}}',
+    headsign: 'para {{headsign}}',
+    now: 'Agora',
+    countdown: 'daqui a {{duration}}',
+    departed: 'Já partiu',
+    last: 'Último autocarro',
+    afterMidnight: 'Depois da meia-noite',
+    nightService: 'Serviço noturno de {{weekday}}',
+    hint: 'Mostra o horário da carreira',
+  },
+  empty: {
+    today: 'Hoje já não há autocarros',
+    date: 'Sem partidas desta paragem neste dia',
+    next: 'O próximo autocarro parte {{date}}, às {time}: carreira {{route}} para {{headsign}}.',
+    noneLater: 'Este horário não tem mais partidas desta paragem.',
+  },
+};
