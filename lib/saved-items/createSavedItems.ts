@@ -1,11 +1,12 @@
 import type { AppDependencies } from '../dependencies/appDependencies';
+import { requireLocation } from '../planner/endpoints';
 import type { ItineraryDetail, PlanQuery } from '../planner/types';
 import { formatServiceTime } from '../timetable/clockTime';
 import type { LocationRef } from '../timetable/locationRef';
 import type { Timetable } from '../timetable/timetable';
 import { createDefaultLabel } from './label';
-import { requireLocation } from './relinking';
 import type { SavedItem, SavedPlace, SavedTrip } from './savedItemSchemas';
+import { getDeparture } from './snapshot';
 
 type IdentitySource = Pick<AppDependencies, 'clock' | 'createUuid'>;
 
@@ -48,11 +49,18 @@ export function createSavedPlace(
   return { ...createSavedItem(source, timetable, position.name), ...position, stopId, placeId };
 }
 
+/** A fallback itinerary starts at the stop of the missed transfer, not at the query's origin. */
+function getTripOrigin(timetable: Timetable, { origin }: PlanQuery, detail: ItineraryDetail): LocationRef {
+  const { stopId } = getDeparture(detail);
+  if (stopId === null || detail.originName === requireLocation(timetable, origin).name) return origin;
+  return { islandId: origin.islandId, type: 'stop', id: stopId };
+}
+
 export function createSavedTrip(
   source: IdentitySource,
   { timetable, query, detail, label }: TripToSave,
 ): SavedTrip {
-  const origin = describeLocation(timetable, query.origin);
+  const origin = describeLocation(timetable, getTripOrigin(timetable, query, detail));
   const destination = describeLocation(timetable, query.destination);
   return {
     ...createSavedItem(source, timetable, label),

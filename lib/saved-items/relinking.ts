@@ -2,7 +2,6 @@ import { tokenize } from '../search/tokenize';
 import { getDistanceMeters } from '../timetable/geometry';
 import type { LocationRef } from '../timetable/locationRef';
 import { getPatternCallsByStop } from '../timetable/patterns';
-import { resolveLocation, type ResolvedLocation } from '../timetable/resolveLocation';
 import { getStopGroup } from '../timetable/stopGroups';
 import { defineLazyIndex, type Timetable } from '../timetable/timetable';
 import type { NamedPosition, SavedPlace } from './savedItemSchemas';
@@ -73,11 +72,4 @@ export function isSavedPlaceAt(timetable: Timetable, place: SavedPlace, location
   if (linked.type === 'place') return linked.id === location.id;
   const { stopIndexes } = getStopGroup(timetable, timetable.stopIndexById.get(linked.id)!);
   return stopIndexes.some((stopIndex) => timetable.stops[stopIndex].id === location.id);
-}
-
-export function requireLocation(timetable: Timetable, location: LocationRef): ResolvedLocation {
-  const resolved = resolveLocation(timetable, location);
-  if (!resolved)
-    throw new Error(`${location.type} "${location.id}" is not in timetable "${timetable.island.id}"`);
-  return resolved;
 }

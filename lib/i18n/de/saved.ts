@@ -1,3 +1,67 @@
 import type { Translations } from '../en';
 
-export const saved: Translations['saved'] = {};
+export const saved: Translations['saved'] = {
+  writeFailed: 'Das Speichern ist fehlgeschlagen. Gib Speicherplatz frei und versuche es erneut.',
+  empty: {
+    title: 'Noch nichts gespeichert. Plane eine Fahrt, um sie zu speichern.',
+    message: 'Gespeicherte Fahrten und Haltestellen mit Stern öffnen sich ohne Verbindung.',
+  },
+  sections: {
+    trips: 'Fahrten',
+    places: 'Orte',
+    pastTrips: 'Vergangene Fahrten',
+  },
+  unreadable_one: 'Diese Version von Carreira kann {{count}} Eintrag nicht öffnen. Er wurde nicht gelöscht.',
+  unreadable_other:
+    'Diese Version von Carreira kann {{count}} Einträge nicht öffnen. Sie wurden nicht gelöscht.',
+  flags: {
+    outdated: 'Vielleicht veraltet',
+    changed: 'Zeiten geändert',
+    outsideValidity: 'Keine Zeiten für dieses Datum',
+    notServed: 'Nicht mehr bedient',
+    notDownloaded: 'Fahrplan nicht geladen',
+  },
+  walkOnly: 'Zu Fuß',
+  spokenRoute: 'Linie {{route}}',
+  nextBus: 'nächster Bus {time}',
+  nextBusOnDate: 'nächster Bus {{date}}, {time}',
+  edit: '{{label}} umbenennen oder löschen',
+  delete: 'Löschen',
+  deleted: '„{{label}}“ gelöscht',
+  deleteFailed: 'Das Löschen ist fehlgeschlagen. Versuche es erneut.',
+  undo: 'Rückgängig',
+  rename: {
+    title: 'Umbenennen',
+    field: 'Name',
+    save: 'Namen speichern',
+    count: '{{length}} von {{limit}} Zeichen',
+    empty: 'Gib einen Namen ein',
+    tooLong: 'Verwende höchstens {{limit}} Zeichen',
+    discardQuestion: 'Neuen Namen verwerfen?',
+    discard: 'Verwerfen',
+    keepEditing: 'Weiter bearbeiten',
+  },
+  placeNotServed: '{{name}} steht nicht im aktuellen Fahrplan. Suche eine Haltestelle in der Nähe.',
+  trip: {
+    changedTitle: 'Der Fahrplan hat sich geändert',
+    departureChanged: 'Abfahrt jetzt {current} statt {saved}.',
+    arrivalChanged: 'Ankunft jetzt {current} statt {saved}.',
+    connectionChanged: 'Die Umsteigezeiten haben sich geändert.',
+    unmatched: 'Diese Fahrt steht nicht im aktuellen Fahrplan. Das sind deine gespeicherten Zeiten.',
+    locationRemoved: '{{name}} wird nicht mehr bedient. Das sind deine gespeicherten Zeiten.',
+    unverified: 'Das sind deine gespeicherten Zeiten. Lade den Fahrplan, um sie zu prüfen.',
+    download: 'Laden',
+    alternatives: 'Im aktuellen Fahrplan',
+    noAlternatives: 'An diesem Tag verbindet kein Bus diese Orte',
+    past: 'Diese Fahrt ist vorbei.',
+    anotherDay: 'Anderen Tag planen',
+  },
+  today: {
+    heading: 'Deine Fahrt heute',
+    leavesIn: 'Abfahrt in {{duration}}',
+    leavesInAbout: 'Abfahrt in etwa {{duration}}',
+    checkTrip: 'Vor der Abfahrt prüfen',
+    leavesNow: 'Abfahrt laut Plan jetzt',
+    arrivesAt: 'Ankunft laut Plan {time}',
+  },
+};

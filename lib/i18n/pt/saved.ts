@@ -1,3 +1,68 @@
 import type { Translations } from '../en';
 
-export const saved: Translations['saved'] = {};
+export const saved: Translations['saved'] = {
+  writeFailed: 'Não foi possível guardar. Liberte espaço no telemóvel e tente de novo.',
+  empty: {
+    title: 'Ainda não guardou nada. Planeie uma viagem para a guardar.',
+    message: 'As viagens guardadas e as paragens com estrela abrem sem ligação.',
+  },
+  sections: {
+    trips: 'Viagens',
+    places: 'Locais',
+    pastTrips: 'Viagens passadas',
+  },
+  unreadable_one:
+    'Esta versão da Carreira não consegue abrir {{count}} item guardado. O item não foi apagado.',
+  unreadable_other:
+    'Esta versão da Carreira não consegue abrir {{count}} itens guardados. Os itens não foram apagados.',
+  flags: {
+    outdated: 'Pode estar desatualizada',
+    changed: 'Horas alteradas',
+    outsideValidity: 'Sem horários para esta data',
+    notServed: 'Paragem já não servida',
+    notDownloaded: 'Horário por transferir',
+  },
+  walkOnly: 'A pé',
+  spokenRoute: 'carreira {{route}}',
+  nextBus: 'próximo autocarro {time}',
+  nextBusOnDate: 'próximo autocarro {{date}}, {time}',
+  edit: 'Mudar o nome ou apagar {{label}}',
+  delete: 'Apagar',
+  deleted: 'Apagou «{{label}}»',
+  deleteFailed: 'Não foi possível apagar. Tente de novo.',
+  undo: 'Anular',
+  rename: {
+    title: 'Mudar o nome',
+    field: 'Nome',
+    save: 'Guardar nome',
+    count: '{{length}} de {{limit}} caracteres',
+    empty: 'Escreva um nome',
+    tooLong: 'Use no máximo {{limit}} caracteres',
+    discardQuestion: 'Descartar o novo nome?',
+    discard: 'Descartar',
+    keepEditing: 'Continuar a editar',
+  },
+  placeNotServed: '{{name}} não consta do horário atual. Procure uma paragem próxima.',
+  trip: {
+    changedTitle: 'O horário mudou',
+    departureChanged: 'Nova partida: {current} em vez de {saved}.',
+    arrivalChanged: 'Nova chegada: {current} em vez de {saved}.',
+    connectionChanged: 'As horas dos transbordos mudaram.',
+    unmatched: 'Esta viagem não consta do horário atual. Estas são as horas que guardou.',
+    locationRemoved: '{{name}} já não tem serviço. Estas são as horas que guardou.',
+    unverified: 'Estas são as horas que guardou. Transfira o horário para as confirmar.',
+    download: 'Transferir',
+    alternatives: 'No horário atual',
+    noAlternatives: 'Nenhum autocarro liga estes locais neste dia',
+    past: 'Esta viagem já passou.',
+    anotherDay: 'Planear outro dia',
+  },
+  today: {
+    heading: 'A sua viagem de hoje',
+    leavesIn: 'Parte daqui a {{duration}}',
+    leavesInAbout: 'Parte daqui a cerca de {{duration}}',
+    checkTrip: 'Confirme antes de sair',
+    leavesNow: 'Partida prevista para agora',
+    arrivesAt: 'Chegada prevista: {time}',
+  },
+};

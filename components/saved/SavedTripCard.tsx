@@ -1,0 +1,72 @@
+import { useRouter } from 'expo-router';
+import { memo, useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { useTimetable } from '../../lib/datasets';
+import { useFormatters } from '../../lib/i18n/useFormatters';
+import { createSavedTripLink } from '../../lib/navigation/links';
+import type { SavedTrip } from '../../lib/saved-items';
+import { summarizeSavedTrip } from '../../lib/saved-items/tripResolution';
+import { radii, spacing } from '../../lib/theme';
+import type { ServiceDate } from '../../lib/timetable/calendar';
+import { AppText, useCardShadow } from '../ui';
+import { SavedItemRow } from './SavedItemRow';
+import { SwipeToDelete } from './SwipeToDelete';
+import { listTripWarnings, TripTimes, useSpokenTripTimes } from './TripTimes';
+
+interface SavedTripCardProps {
+  trip: SavedTrip;
+  today: ServiceDate;
+  onEdit(trip: SavedTrip): void;
+  onDelete(trip: SavedTrip): Promise<boolean>;
+}
+
+export const SavedTripCard = memo(function SavedTripCard({
+  trip,
+  today,
+  onEdit,
+  onDelete,
+}: SavedTripCardProps) {
+  const { t } = useTranslation();
+  const { formatRelativeDate } = useFormatters();
+  const router = useRouter();
+  const { status, timetable } = useTimetable(trip.islandId);
+  const summary = useMemo(() => summarizeSavedTrip(trip, timetable, today), [timetable, today, trip]);
+  const isLoading = status === 'loading';
+  const times = {
+    detail: summary.detail,
+    areTimesHidden: isLoading || summary.status === 'outsideValidity',
+    warnings: isLoading ? [] : listTripWarnings(summary, t),
+  };
+  const spokenTimes = useSpokenTripTimes(times);
+
+  const endpoints = t('common.fromTo', { origin: trip.origin.name, destination: trip.destination.name });
+  const date = formatRelativeDate(trip.date, today);
+  // A trip that has not been renamed has its endpoints as its label.
+  const subtitle = trip.label === endpoints ? date : `${date} · ${endpoints}`;
+
+  return (
+    <View style={[styles.card, styles.corners, useCardShadow()]}>
+      <SwipeToDelete onDelete={() => onDelete(trip)} style={styles.corners}>
+        <SavedItemRow
+          label={trip.label}
+          labelVariant="cardTitle"
+          spokenSummary={`${subtitle}, ${spokenTimes}`}
+          onOpen={() => router.push(createSavedTripLink(trip.id))}
+          onEdit={() => onEdit(trip)}
+        >
+          <AppText variant="small" color="onSurfaceMuted">
+            {subtitle}
+          </AppText>
+          <TripTimes {...times} timeColor={summary.status === 'outdated' ? 'onSurfaceMuted' : 'onSurface'} />
+        </SavedItemRow>
+      </SwipeToDelete>
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  card: { marginBottom: spacing.md },
+  corners: { borderRadius: radii.card, borderCurve: 'continuous' },
+});

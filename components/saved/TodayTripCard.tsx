@@ -1,0 +1,99 @@
+import { useRouter } from 'expo-router';
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { useAzoresNow } from '../../lib/clock/useAzoresNow';
+import { useInstalledTimetables } from '../../lib/datasets';
+import { useFormatters } from '../../lib/i18n/useFormatters';
+import { createSavedTripLink } from '../../lib/navigation/links';
+import { useSavedTrips, type SavedTrip } from '../../lib/saved-items';
+import { getArrival, getDeparture } from '../../lib/saved-items/snapshot';
+import { summarizeSavedTrip, type SavedTripSummary } from '../../lib/saved-items/tripResolution';
+import { countMinutesUntil, isTripOnDate, selectCurrentTrip } from '../../lib/saved-items/tripSchedule';
+import { spacing } from '../../lib/theme';
+import type { AzoresTime } from '../../lib/timetable/calendar';
+import { AppText, Icon, IconCircle, TimeSentence, TouchableCard } from '../ui';
+import { listTripWarnings, TripTimes, useSpokenTripTimes } from './TripTimes';
+
+interface CountdownCardProps {
+  trip: SavedTrip;
+  summary: SavedTripSummary;
+  now: AzoresTime;
+}
+
+function CountdownCard({ trip, summary, now }: CountdownCardProps) {
+  const { t } = useTranslation();
+  const { formatDuration, formatSpokenDuration, formatSpokenSentence } = useFormatters();
+  const router = useRouter();
+  const tripTimes = { detail: summary.detail, warnings: listTripWarnings(summary, t) };
+  const spokenTimes = useSpokenTripTimes(tripTimes);
+  const departure = getDeparture(summary.detail);
+  const times = { time: getArrival(summary.detail) };
+  const remainingMinutes = countMinutesUntil(trip.date, departure.minutes, now);
+
+  function formatHeadline(formatMinutes: (minutes: number) => string): string {
+    // A bus that may no longer run gets no countdown.
+    if (summary.status === 'outdated') return t('saved.today.checkTrip');
+    if (remainingMinutes < 0) return t('saved.today.arrivesAt');
+    if (remainingMinutes === 0) return t('saved.today.leavesNow');
+    const key = departure.timeSource === 'estimated' ? 'saved.today.leavesInAbout' : 'saved.today.leavesIn';
+    return t(key, { duration: formatMinutes(remainingMinutes) });
+  }
+
+  const spokenHeadline = formatSpokenSentence(formatHeadline(formatSpokenDuration), times);
+  return (
+    <TouchableCard
+      isHero
+      label={`${t('saved.today.heading')}: ${trip.label}, ${spokenHeadline}, ${spokenTimes}`}
+      onPress={() => router.push(createSavedTripLink(trip.id))}
+    >
+      <View style={styles.header}>
+        <IconCircle name="star" tone="hero" />
+        <View style={styles.title}>
+          <AppText variant="overline" color="heroAccent">
+            {t('saved.today.heading')}
+          </AppText>
+          <TimeSentence
+            variant="subheading"
+            color="onHero"
+            template={formatHeadline(formatDuration)}
+            times={times}
+          />
+        </View>
+        <Icon name="chevron-forward" size={18} color="onHero" />
+      </View>
+      <AppText variant="small" color="onHeroMuted">
+        {trip.label}
+      </AppText>
+      <TripTimes {...tripTimes} timeColor="onHero" />
+    </TouchableCard>
+  );
+}
+
+function CurrentTrip({ trips, now }: { trips: SavedTrip[]; now: AzoresTime }) {
+  const { timetables, isLoading } = useInstalledTimetables();
+  const summarizedTrips = useMemo(
+    () =>
+      trips.map((trip) => {
+        const timetable = timetables.find(({ island }) => island.id === trip.islandId) ?? null;
+        return { trip, summary: summarizeSavedTrip(trip, timetable, now.date) };
+      }),
+    [now.date, timetables, trips],
+  );
+  const current = isLoading ? null : selectCurrentTrip(summarizedTrips, now);
+  return current && <CountdownCard {...current} now={now} />;
+}
+
+/** Today's next saved trip with its countdown. Without one it renders nothing and loads no timetable. */
+export function TodayTripCard() {
+  const now = useAzoresNow();
+  const { trips } = useSavedTrips();
+  const todayTrips = useMemo(() => trips.filter((trip) => isTripOnDate(trip, now.date)), [now.date, trips]);
+  return todayTrips.length > 0 ? <CurrentTrip trips={todayTrips} now={now} /> : null;
+}
+
+const styles = StyleSheet.create({
+  header: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, marginBottom: 10 },
+  title: { flex: 1 },
+});
