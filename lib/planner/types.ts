@@ -1,6 +1,6 @@
 import type { ServiceDate } from '../timetable/calendar';
 import type { ScheduledTime } from '../timetable/clockTime';
-import type { Route, Stop, TimeSource } from '../timetable/datasetSchema';
+import type { Place, Route, Stop, TimeSource } from '../timetable/datasetSchema';
 import type { Coordinates } from '../timetable/geometry';
 import type { LocationRef } from '../timetable/locationRef';
 
@@ -109,4 +109,38 @@ export interface ItineraryDetail {
   transferCount: number;
   isEstimated: boolean;
   legs: LegDetail[];
+}
+
+export interface DaySummary {
+  date: ServiceDate;
+  itineraryCount: number;
+  holidayLabel: string | null;
+}
+
+export interface TransferRisk {
+  transferSlackMinutes: number;
+  isTight: boolean;
+}
+
+export interface DayTripQuery {
+  origin: LocationRef;
+  date: ServiceDate;
+  departAfterMinutes: number;
+  backByMinutes: number | null;
+}
+
+/** The earliest arrival at `place`, and the last return from it. */
+export interface DayTrip {
+  place: Place;
+  outwardDeparture: ScheduledTime;
+  outwardArrival: ScheduledTime;
+  returnDeparture: ScheduledTime;
+  returnArrival: ScheduledTime;
+  stayMinutes: number;
+}
+
+export interface DayTripItineraries {
+  outwardItinerary: Itinerary;
+  returnItinerary: Itinerary;
+  stayMinutes: number;
 }

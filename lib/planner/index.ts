@@ -1,0 +1,13 @@
+export {
+  findReturnItineraries,
+  isWithinWalk,
+  listDayItineraries,
+  listDaySummaries,
+  selectCatchableReturns,
+} from './dayItineraries';
+export { findDayTrips, planDayTrip } from './dayTrips';
+export { describeItinerary } from './describeItinerary';
+export { findItinerary } from './findItinerary';
+export { MAX_ITINERARY_COUNT, planTrip } from './planTrip';
+export { findFallbackItinerary, getTransferRisk } from './transfers';
+export * from './types';

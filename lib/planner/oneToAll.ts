@@ -1,0 +1,133 @@
+import { forEachArrivalMinute, type Arrival } from './arrivalQueue';
+import { hasShorterWalkToRun, type EndpointCalls } from './endpointCalls';
+import { listLatestFirstBuses } from './labelledRuns';
+import { mirrorCall, mirrorNetwork, mirrorRow } from './mirrorNetwork';
+import { getRunAtRow, type Network, type Run } from './network';
+import { selectPath, type Path, type PathContext } from './pathSelection';
+import { compareLatestDepartures } from './ranking';
+import { addArrival, createRaptorState, MAX_MINUTES, MIN_MINUTES, NO_ROW, type RaptorState } from './raptor';
+
+/** The labels of one range search from or to a fixed endpoint, for every other stop at once. */
+export interface OneToAllLabels {
+  state: RaptorState;
+  /** Indexed by `arrivalIndex`. */
+  arrivals: { minutes: number; row: number }[];
+}
+
+/** The best times that the labels allow, and runs that achieve them. */
+export interface Proposal {
+  departureMinutes: number;
+  arrivalMinutes: number;
+  /** Null when the labels do not record them. */
+  runs: Run[] | null;
+}
+
+function searchAll(
+  network: Network,
+  calls: EndpointCalls['all'],
+  startMinutes: number,
+  endMinutes: number,
+  isUsable: (arrival: Arrival) => boolean,
+): OneToAllLabels {
+  const labels: OneToAllLabels = { state: createRaptorState(network, startMinutes - 1), arrivals: [] };
+  forEachArrivalMinute(network, calls, startMinutes, endMinutes, (minutes, arrivals) => {
+    arrivals.filter(isUsable).forEach(({ endpointCall, row }) => {
+      labels.arrivals.push({ minutes, row });
+      addArrival(labels.state, endpointCall.call, row);
+    });
+    return true;
+  });
+  return labels;
+}
+
+/** Finds, for every stop, the last departure from `startMinutes` on that reaches `alightingCalls` by `endMinutes`. */
+export function searchAllBackward(
+  network: Network,
+  alightingCalls: EndpointCalls,
+  startMinutes: number,
+  endMinutes: number,
+): OneToAllLabels {
+  return searchAll(network, alightingCalls.all, startMinutes, endMinutes, () => true);
+}
+
+/** Finds, for every stop, the first arrival by `endMinutes` that leaves `boardingCalls` from `startMinutes` on. */
+export function searchAllForward(
+  network: Network,
+  boardingCalls: EndpointCalls,
+  startMinutes: number,
+  endMinutes: number,
+): OneToAllLabels {
+  const mirroredCalls = boardingCalls.all.map(({ call, link }) => ({
+    call: mirrorCall(network, call),
+    link,
+  }));
+  return searchAll(
+    mirrorNetwork(network),
+    mirroredCalls,
+    -endMinutes,
+    -startMinutes,
+    ({ endpointCall, row }) => {
+      const boardingCall = { call: mirrorCall(network, endpointCall.call), link: endpointCall.link };
+      return !hasShorterWalkToRun(
+        network,
+        boardingCalls,
+        boardingCall,
+        mirrorRow(network, row),
+        startMinutes,
+      );
+    },
+  );
+}
+
+/** Reads the label of `call` in the searched network's own direction of time. */
+function readLabel({ state, arrivals }: OneToAllLabels, roundIndex: number, call: number) {
+  const { latestRows, nextBusRows, arrivalIndexes } = state.rounds[roundIndex];
+  const arrival = arrivals[arrivalIndexes[call]];
+  const rows = [latestRows[call], nextBusRows[call], arrival.row].slice(0, roundIndex + 1);
+  return { endMinutes: arrival.minutes, runs: rows.map((row) => getRunAtRow(state.network, row)) };
+}
+
+/** Proposes the latest departure from `context.boardingCalls`, and its earliest arrival. */
+export function proposeLatestDeparture(labels: OneToAllLabels, context: PathContext): Proposal | null {
+  const proposals = labels.state.rounds.flatMap((round, roundIndex) =>
+    listLatestFirstBuses(context, round, MAX_MINUTES).map(({ call, row, departureMinutes }): Proposal => {
+      // A label records only the latest run of its call.
+      if (row !== round.latestRows[call])
+        return { departureMinutes, arrivalMinutes: MIN_MINUTES, runs: null };
+      const { endMinutes, runs } = readLabel(labels, roundIndex, call);
+      return { departureMinutes, arrivalMinutes: endMinutes, runs };
+    }),
+  );
+  return proposals.sort(compareLatestDepartures)[0] ?? null;
+}
+
+/** Proposes the earliest arrival at `context.alightingCalls`, with the fewest buses and the latest departure. */
+export function proposeEarliestArrival(labels: OneToAllLabels, context: PathContext): Proposal | null {
+  const { network, alightingCalls } = context;
+  let best: (Proposal & { runs: Run[] }) | null = null;
+  for (const [roundIndex, { latestRows, departureBound }] of labels.state.rounds.entries()) {
+    for (const { call, link } of alightingCalls.all) {
+      const mirroredCall = mirrorCall(network, call);
+      if (latestRows[mirroredCall] === NO_ROW) continue;
+      const arrivalMinutes =
+        network.arrivalMinutes[mirrorRow(network, latestRows[mirroredCall])] + link.walkMinutes;
+      if (-arrivalMinutes <= departureBound || arrivalMinutes > (best?.arrivalMinutes ?? Infinity)) continue;
+
+      const { endMinutes, runs } = readLabel(labels, roundIndex, mirroredCall);
+      const departureMinutes = -endMinutes;
+      const order: number = best
+        ? arrivalMinutes - best.arrivalMinutes ||
+          runs.length - best.runs.length ||
+          best.departureMinutes - departureMinutes
+        : -1;
+      if (order < 0) best = { departureMinutes, arrivalMinutes, runs: runs.reverse() };
+    }
+  }
+  return best;
+}
+
+/** Returns null in the rare case that the proposed times belong to a duplicate that `selectPath` drops. */
+export function confirmProposal(context: PathContext, proposal: Proposal): Path | null {
+  const path = proposal.runs && selectPath(context, proposal.runs);
+  return path && compareLatestDepartures(path, proposal) === 0 ? path : null;
+}

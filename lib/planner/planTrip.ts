@@ -1,0 +1,110 @@
+import { addServiceDays, isWithinValidity, type ServiceDate } from '../timetable/calendar';
+import { MINUTES_PER_DAY } from '../timetable/clockTime';
+import { getDistanceMeters } from '../timetable/geometry';
+import type { Timetable } from '../timetable/timetable';
+import { buildBusItinerary, buildWalkItinerary } from './buildItinerary';
+import { searchDayPaths } from './dayItineraries';
+import { getDayNetwork, getNetworkKey } from './dayNetworks';
+import { findNearestStopIndex, resolveEndpoints, type EndpointPair } from './endpoints';
+import type { Network } from './network';
+import type { Path } from './pathSelection';
+import { searchPaths } from './rangeSearch';
+import { compareItineraries, compareLatestDepartures } from './ranking';
+import { MIN_MINUTES } from './raptor';
+import type { DatedItinerary, PlanQuery, PlanResult } from './types';
+
+export const MAX_ITINERARY_COUNT = 8;
+
+const INITIAL_WINDOW_MINUTES = 150;
+const WINDOW_GROWTH_FACTOR = 3;
+
+/** Widens a window of departures before `deadlineMinutes` until it holds `pathCount` paths or the whole day. */
+function searchLatestPaths(
+  timetable: Timetable,
+  network: Network,
+  endpoints: EndpointPair,
+  deadlineMinutes: number,
+  pathCount: number,
+): Path[] {
+  for (let windowMinutes = INITIAL_WINDOW_MINUTES; ; windowMinutes *= WINDOW_GROWTH_FACTOR) {
+    const isWholeDay = windowMinutes >= Math.min(deadlineMinutes, MINUTES_PER_DAY);
+    const paths = searchPaths(timetable, network, endpoints, {
+      minDepartureMinutes: MIN_MINUTES,
+      minArrivalMinutes: 0,
+      maxArrivalMinutes: deadlineMinutes,
+      windowStartMinutes: isWholeDay ? MIN_MINUTES : deadlineMinutes - windowMinutes,
+    });
+    if (isWholeDay || paths.length >= pathCount)
+      return paths.sort(compareLatestDepartures).slice(0, pathCount);
+  }
+}
+
+function searchQueryPaths(timetable: Timetable, endpoints: EndpointPair, query: PlanQuery): Path[] {
+  const network = getDayNetwork(timetable, query.date);
+  const pathCount = MAX_ITINERARY_COUNT - (endpoints.directWalk ? 1 : 0);
+  if (query.mode === 'arriveBy') {
+    return searchLatestPaths(timetable, network, endpoints, query.timeMinutes, pathCount);
+  }
+  const options = { minDepartureMinutes: query.timeMinutes, minPathCount: pathCount };
+  return searchPaths(timetable, network, endpoints, options).slice(0, pathCount);
+}
+
+function findNextAvailable(
+  timetable: Timetable,
+  endpoints: EndpointPair,
+  queryDate: ServiceDate,
+): DatedItinerary | null {
+  const emptyNetworkKeys = new Set<string>();
+  for (
+    let date = addServiceDays(queryDate, 1);
+    date <= timetable.island.validTo;
+    date = addServiceDays(date, 1)
+  ) {
+    const key = getNetworkKey(timetable, date);
+    if (emptyNetworkKeys.has(key)) continue;
+    const [path] = searchDayPaths(timetable, endpoints, date, 1);
+    if (path) return { date, itinerary: buildBusItinerary(timetable, path) };
+    emptyNetworkKeys.add(key);
+  }
+  return null;
+}
+
+function explainEmptyResult(timetable: Timetable, endpoints: EndpointPair, query: PlanQuery): PlanResult {
+  for (const endpoint of ['origin', 'destination'] as const) {
+    const { location, linkByStopIndex } = endpoints[endpoint];
+    if (linkByStopIndex.size > 0) continue;
+    const nearestStop =
+      timetable.stops[findNearestStopIndex(timetable, location, [...timetable.stops.keys()])];
+    const distanceMeters = Math.round(getDistanceMeters(location, nearestStop));
+    return { status: 'noStopNearby', itineraries: [], endpoint, nearestStop, distanceMeters };
+  }
+
+  const nextAvailable = findNextAvailable(timetable, endpoints, query.date);
+  const [closestPath] =
+    query.mode === 'arriveBy'
+      ? searchDayPaths(timetable, endpoints, query.date, 1)
+      : searchDayPaths(timetable, endpoints, query.date).sort(compareLatestDepartures);
+  if (!closestPath) return { status: 'noneOnDate', itineraries: [], nextAvailable };
+  const closestItinerary = buildBusItinerary(timetable, closestPath);
+  return { status: 'noneAtThisTime', itineraries: [], closestItinerary, nextAvailable };
+}
+
+/** Throws when both locations are on one island and `timetable` does not have one of them. */
+export function planTrip(timetable: Timetable, query: PlanQuery): PlanResult {
+  if (query.origin.islandId !== query.destination.islandId) {
+    return { status: 'differentIslands', itineraries: [] };
+  }
+  const endpoints = resolveEndpoints(timetable, query);
+  if (endpoints.isSamePlace) return { status: 'samePlace', itineraries: [] };
+  if (!isWithinValidity(query.date, timetable.island)) return { status: 'outsideValidity', itineraries: [] };
+
+  const paths = searchQueryPaths(timetable, endpoints, query);
+  const itineraries = paths.map((path) => buildBusItinerary(timetable, path));
+  const { directWalk } = endpoints;
+  if (directWalk) {
+    const departureMinutes = query.timeMinutes - (query.mode === 'arriveBy' ? directWalk.walkMinutes : 0);
+    itineraries.unshift(buildWalkItinerary(timetable, directWalk, departureMinutes));
+  }
+  if (itineraries.length === 0) return explainEmptyResult(timetable, endpoints, query);
+  return { status: 'ok', itineraries: itineraries.sort(compareItineraries) };
+}

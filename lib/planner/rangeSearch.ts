@@ -1,0 +1,123 @@
+import type { Timetable } from '../timetable/timetable';
+import { forEachArrivalMinute } from './arrivalQueue';
+import { listAlightingCalls, listBoardingCalls } from './endpointCalls';
+import type { EndpointPair } from './endpoints';
+import { listLatestFirstBuses, listRunSequences, type FirstBus } from './labelledRuns';
+import type { DatedTrip, Network } from './network';
+import { pruneToOrigin } from './originPruning';
+import { selectPath, type Path, type PathContext } from './pathSelection';
+import { addArrival, createRaptorState, MAX_MINUTES, MIN_MINUTES, type RaptorState } from './raptor';
+
+export interface SearchOptions {
+  /** These two limits apply before duplicates are removed. See `PathContext`. */
+  minDepartureMinutes: number;
+  minArrivalMinutes?: number;
+  maxArrivalMinutes?: number;
+  /** Leaves out the results that depart earlier, without changing the others. */
+  windowStartMinutes?: number;
+  /** Ends the search after the minute of arrival in which it has this many paths. */
+  minPathCount?: number;
+  excludedTrip?: DatedTrip;
+}
+
+interface Search {
+  timetable: Timetable;
+  context: PathContext;
+  state: RaptorState;
+  excludedTrip: DatedTrip | undefined;
+}
+
+/** Breaks a tie in departure, arrival and transfers: less walking, then lower trip ids. */
+function isBetterTiedPath({ trips }: Timetable, path: Path, other: Path): boolean {
+  if (path.walkMeters !== other.walkMeters) return path.walkMeters < other.walkMeters;
+  for (let index = 0; index < path.rides.length; index++) {
+    const tripId = trips[path.rides[index].tripIndex].id;
+    const otherTripId = trips[other.rides[index].tripIndex].id;
+    if (tripId !== otherTripId) return tripId < otherTripId;
+  }
+  return false;
+}
+
+/**
+ * The labels only propose run sequences. `selectPath` decides where each one is boarded and left, and a
+ * sequence counts only when that gives the proposed departure and arrival.
+ */
+function findBestPath(search: Search, firstBuses: FirstBus[], busCount: number, arrivalMinutes: number) {
+  const { timetable, context, state, excludedTrip } = search;
+  const isExcluded = ({ tripIndex, dayOffset }: DatedTrip) =>
+    tripIndex === excludedTrip?.tripIndex && dayOffset === excludedTrip.dayOffset;
+
+  let best: Path | null = null;
+  for (const { row, departureMinutes } of firstBuses) {
+    for (const runs of listRunSequences(state, row, busCount)) {
+      const path = runs.some(isExcluded) ? null : selectPath(context, runs);
+      if (path?.departureMinutes !== departureMinutes || path.arrivalMinutes !== arrivalMinutes) continue;
+      if (!best || isBetterTiedPath(timetable, path, best)) best = path;
+    }
+  }
+  return best;
+}
+
+/** Returns the path of `busCount` buses that arrives at `arrivalMinutes` and leaves last, after the bound. */
+function findLatestPath(search: Search, busCount: number, arrivalMinutes: number): Path | null {
+  const round = search.state.rounds[busCount - 1];
+  let firstBuses = listLatestFirstBuses(search.context, round, MAX_MINUTES);
+  while (firstBuses.length > 0) {
+    const path = findBestPath(search, firstBuses, busCount, arrivalMinutes);
+    if (path) return path;
+    firstBuses = listLatestFirstBuses(search.context, round, firstBuses[0].departureMinutes);
+  }
+  return null;
+}
+
+/**
+ * Lists the paths that are neither duplicates nor dominated, by arrival and then by transfers. A path takes
+ * no longer than the direct walk, when there is one.
+ */
+export function searchPaths(
+  timetable: Timetable,
+  network: Network,
+  { origin, destination, directWalk }: EndpointPair,
+  options: SearchOptions,
+): Path[] {
+  const { minDepartureMinutes, minArrivalMinutes = MIN_MINUTES, maxArrivalMinutes = MAX_MINUTES } = options;
+  const { windowStartMinutes = minDepartureMinutes, minPathCount = Infinity, excludedTrip } = options;
+  const context: PathContext = {
+    network,
+    boardingCalls: listBoardingCalls(network, origin),
+    alightingCalls: listAlightingCalls(network, destination),
+    minDepartureMinutes,
+    minArrivalMinutes,
+    transfersByPatterns: new Map(),
+  };
+  const state = createRaptorState(network, windowStartMinutes - 1);
+  pruneToOrigin(state, context.boardingCalls);
+  const search = { timetable, context, state, excludedTrip };
+  const { rounds } = state;
+  const maxDurationMinutes = directWalk?.walkMinutes ?? MAX_MINUTES;
+
+  const paths: Path[] = [];
+  const startMinutes = Math.max(windowStartMinutes, minArrivalMinutes);
+  forEachArrivalMinute(
+    network,
+    context.alightingCalls.all,
+    startMinutes,
+    maxArrivalMinutes,
+    (minutes, arrivals) => {
+      let departureBound = minutes - maxDurationMinutes - 1;
+      arrivals.forEach(({ endpointCall, row }) => addArrival(state, endpointCall.call, row));
+
+      // Every path found so far arrives no later, so it dominates the ones that leave no later with as many buses.
+      for (let roundIndex = 0; roundIndex < rounds.length; roundIndex++) {
+        const round = rounds[roundIndex];
+        if (round.departureBound < departureBound) round.departureBound = departureBound;
+        const path = findLatestPath(search, roundIndex + 1, minutes);
+        if (!path) continue;
+        paths.push(path);
+        departureBound = round.departureBound = path.departureMinutes;
+      }
+      return paths.length < minPathCount;
+    },
+  );
+  return paths;
+}
