@@ -1,6 +1,5 @@
 import { formatServiceTime } from '../../lib/timetable/clockTime';
-import { MAX_STOP_TIME_COUNT } from '../../lib/timetable/datasetSchema';
-import { SourceError } from '../source/diagnostics';
+import { checkStopTimeCount } from '../limits';
 import type { SourceTrip } from '../source/sourceModel';
 import type { FeedReader, FeedRecord } from './feedReader';
 import { FREQUENCIES_TABLE } from './tableSchemas';
@@ -52,10 +51,7 @@ function checkExpandedSize(
   for (const trip of trips) {
     for (const frequency of frequenciesByTripId.get(trip.id) ?? []) {
       stopTimeCount += countDepartures(frequency) * Math.max(1, trip.calls.length);
-      if (stopTimeCount > MAX_STOP_TIME_COUNT) {
-        const message = `The frequencies expand past the limit of ${MAX_STOP_TIME_COUNT.toLocaleString('en')} stop times`;
-        throw new SourceError(frequency.location, message, trip.id);
-      }
+      checkStopTimeCount(stopTimeCount, frequency.location);
     }
   }
 }

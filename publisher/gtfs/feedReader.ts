@@ -3,13 +3,14 @@ import type { z } from 'zod';
 import { readCsvRows, type CsvRow } from '../source/csv';
 import { SourceError, type Diagnostics } from '../source/diagnostics';
 import type { SourceLocation } from '../source/sourceModel';
+import { checkLineLimits } from './checkLineLimits';
 import type { FeedFiles } from './feedFiles';
 import type { FeedTable } from './tableSchemas';
 
 /** Past this count the fault is systematic, and reading on only delays the report. */
 const MAX_INVALID_ROW_COUNT = 10_000;
 
-export type FeedRecord<Table extends FeedTable<z.ZodObject>> = z.output<Table['schema']> & {
+export type FeedRecord<Table extends { schema: z.ZodObject }> = z.output<Table['schema']> & {
   location: Required<SourceLocation>;
 };
 
@@ -36,8 +37,8 @@ export class FeedReader {
     { file, schema, idColumn, maxRowCount }: FeedTable<Schema>,
     handleRecord: (record: z.output<Schema>, line: number) => void,
   ): Promise<void> {
+    await checkLineLimits(this.files.openFile(file), file, maxRowCount);
     let columns: [name: string, index: number][] | undefined;
-    let rowCount = 0;
     let invalidRowCount = 0;
 
     for await (const row of readCsvRows(this.files.openFile(file), file)) {
@@ -46,14 +47,6 @@ export class FeedReader {
         continue;
       }
       const { cells, line } = row;
-      rowCount += 1;
-      if (rowCount > maxRowCount) {
-        throw new SourceError(
-          { file, line },
-          `The file exceeds the limit of ${maxRowCount.toLocaleString('en')} rows`,
-        );
-      }
-
       const values: Record<string, string | undefined> = {};
       for (const [name, index] of columns) values[name] = cells[index] || undefined;
       const result = schema.safeParse(values);

@@ -1,4 +1,5 @@
 import { getDistanceMeters, type Coordinates } from '../../lib/timetable/geometry';
+import { indexById } from '../collections';
 import type { SourceStop, SourceTrip } from '../source/sourceModel';
 import { findMainTrips, type FeedTrip } from './readTrips';
 
@@ -34,7 +35,7 @@ function isOppositePath(path: Coordinates[], mainPath: Coordinates[]): boolean {
 
 /** Gives a trip without direction_id the direction of its route's main trip, or the other one when it is opposite. */
 export function inferDirections(trips: readonly FeedTrip[], stops: readonly SourceStop[]): SourceTrip[] {
-  const stopById = new Map(stops.map((stop) => [stop.id, stop]));
+  const stopById = indexById(stops);
   const mainTripByRouteId = findMainTrips(trips);
   const directionByPattern = new Map<string, 0 | 1>();
 

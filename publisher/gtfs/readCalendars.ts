@@ -1,3 +1,4 @@
+import { indexById } from '../collections';
 import type { SourceCalendar } from '../source/sourceModel';
 import type { FeedReader } from './feedReader';
 import { CALENDAR_DATES_TABLE, CALENDAR_TABLE } from './tableSchemas';
@@ -37,7 +38,7 @@ async function readWeeklyCalendars(reader: FeedReader): Promise<SourceCalendar[]
 /** Merges calendar.txt and calendar_dates.txt. Either can define a service alone. */
 export async function readCalendars(reader: FeedReader): Promise<SourceCalendar[]> {
   const calendars = await readWeeklyCalendars(reader);
-  const calendarById = new Map(calendars.map((calendar) => [calendar.id, calendar]));
+  const calendarById = indexById(calendars);
   const exceptionTypes = new Map<string, string>();
 
   await reader.forEachRecord(CALENDAR_DATES_TABLE, ({ service_id: id, date, exception_type: type }, line) => {

@@ -72,7 +72,7 @@ export async function readTrips(reader: FeedReader): Promise<FeedTrip[]> {
       id: record.trip_id,
       routeId: record.route_id,
       calendarId: record.service_id,
-      directionId: record.direction_id === undefined ? null : record.direction_id === '1' ? 1 : 0,
+      directionId: record.direction_id ?? null,
       headsign: record.trip_headsign ?? calls.at(0)?.headsign ?? null,
       shapeId: record.shape_id ?? null,
       calls,

@@ -12,9 +12,12 @@ export interface FeedTable<Schema extends z.ZodObject> {
 }
 
 const MAX_SHAPE_POINT_COUNT = 2_000_000;
+const MAX_TEXT_LENGTH = 500;
 
-const text = z.string('is required');
-const optionalText = z.string().optional();
+const text = z
+  .string('is required')
+  .max(MAX_TEXT_LENGTH, { error: `must have at most ${MAX_TEXT_LENGTH} characters`, abort: true });
+const optionalText = text.optional();
 const integer = text.regex(/^\d{1,15}$/, 'must be a non-negative integer').transform(Number);
 
 const date = text
@@ -128,7 +131,7 @@ export const TRIPS_TABLE = defineTable(
     route_id: text,
     service_id: text,
     trip_headsign: optionalText,
-    direction_id: flag.optional(),
+    direction_id: flag.transform((value): 0 | 1 => (value === '1' ? 1 : 0)).optional(),
     shape_id: optionalText,
   },
   { idColumn: 'trip_id' },
