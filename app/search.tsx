@@ -1,10 +1,9 @@
-import { useLocalSearchParams } from 'expo-router';
-
 import { LocationSearchScreen } from '../components/plan/LocationSearchScreen';
 import { NotFoundScreen } from '../components/ui';
 import { searchLinkSchema } from '../lib/navigation/linkSchemas';
+import { useLinkParams } from '../lib/navigation/useLinkParams';
 
 export default function SearchRoute() {
-  const link = searchLinkSchema.safeParse(useLocalSearchParams());
-  return link.success ? <LocationSearchScreen target={link.data} /> : <NotFoundScreen />;
+  const link = useLinkParams(searchLinkSchema);
+  return link ? <LocationSearchScreen target={link} /> : <NotFoundScreen />;
 }

@@ -1,5 +1,5 @@
 import { useRouter } from 'expo-router';
-import type { ReactNode } from 'react';
+import type { ReactNode, Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View, type ScrollViewProps, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -68,7 +68,9 @@ export function useScreenContentStyle(): ViewStyle {
   };
 }
 
-export function ScreenScrollView(props: Omit<ScrollViewProps, 'contentContainerStyle'>) {
+export function ScreenScrollView(
+  props: Omit<ScrollViewProps, 'contentContainerStyle'> & { ref?: Ref<ScrollView> },
+) {
   return (
     <ScrollView
       keyboardShouldPersistTaps="handled"

@@ -76,10 +76,10 @@ export const dayTripsLinkSchema = z
   .transform(({ from, date }) => ({ origin: from, date }));
 
 export const dayTripLinkSchema = dayQuerySchema
-  .extend({ backBy: minutesSchema.optional() })
-  .transform(({ from, to, date, backBy }) => ({
-    query: { origin: from, destination: to, date },
-    backByMinutes: backBy ?? null,
+  .extend({ time: minutesSchema, backBy: minutesSchema.optional() })
+  .transform(({ from, to, date, time, backBy }) => ({
+    query: { origin: from, date, departAfterMinutes: time, backByMinutes: backBy ?? null },
+    destination: to,
   }));
 
 export const mapLinkSchema = z.discriminatedUnion('subject', [

@@ -1,6 +1,6 @@
 import type { Href } from 'expo-router';
 
-import type { DayQuery, PlanQuery } from '../planner/types';
+import type { DayQuery, DayTripQuery, PlanQuery } from '../planner/types';
 import type { ServiceDate } from '../timetable/calendar';
 import type { Departure } from '../timetable/departures';
 import { formatLocationKey, type LocationRef } from '../timetable/locationRef';
@@ -75,10 +75,14 @@ export function createDayTripsLink(origin: LocationRef, date: ServiceDate): Href
   return { pathname: '/day-trips', params: { from: formatLocationKey(origin), date } };
 }
 
-/** Without `backByMinutes`, the return has no deadline. */
-export function createDayTripLink(query: DayQuery, backByMinutes: number | null): Href {
-  const deadline = backByMinutes === null ? {} : { backBy: String(backByMinutes) };
-  return { pathname: '/day-trip', params: { ...formatDayQuery(query), ...deadline } };
+export function createDayTripLink(query: DayTripQuery, destination: LocationRef): Href {
+  const deadline = query.backByMinutes === null ? {} : { backBy: String(query.backByMinutes) };
+  const params = {
+    ...formatDayQuery({ ...query, destination }),
+    time: String(query.departAfterMinutes),
+    ...deadline,
+  };
+  return { pathname: '/day-trip', params };
 }
 
 export function createIslandMapLink(islandId: string): Href {

@@ -11,3 +11,4 @@ export { findItinerary } from './findItinerary';
 export { MAX_ITINERARY_COUNT, planTrip } from './planTrip';
 export { findFallbackItinerary, getTransferRisk } from './transfers';
 export * from './types';
+export { compareItineraries } from './ranking';

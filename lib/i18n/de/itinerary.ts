@@ -13,11 +13,12 @@ export const itinerary: Translations['itinerary'] = {
     noFallback: 'Wenn du ihn verpasst, fährt an dem Tag kein Bus mehr zu deinem Ziel.',
   },
   viewOnMap: 'Auf der Karte',
-  save: 'Fahrt merken',
+  save_one: 'Fahrt merken',
+  save_other: 'Beide Fahrten merken',
   saved: 'Gemerkt',
-  savedLabel: 'Fahrt gemerkt. Gemerktes öffnen',
-  savedToast: 'Fahrt gemerkt',
-  saveFailed: 'Die Fahrt konnte nicht gemerkt werden. Gib Speicher frei und versuche es erneut.',
+  savedLabel: 'Gemerkt. Gemerkte Fahrten öffnen',
+  savedToast_one: 'Fahrt gemerkt',
+  savedToast_other: 'Beide Fahrten gemerkt',
   share: {
     label: 'Diese Fahrt teilen',
     failed: 'Teilen ist gerade nicht möglich',
@@ -30,13 +31,12 @@ export const itinerary: Translations['itinerary'] = {
     translation:
       '„Guten Tag! Ich möchte bitte an dieser Haltestelle aussteigen. Können Sie mir Bescheid sagen, wenn wir da sind?“',
     previousStops: 'Haltestellen vor deiner',
-    yourStop: 'Deine Haltestelle',
   },
   contact: {
     none: 'Für diesen Betrieb kennen wir keinen Kontakt. Frag den Fahrer oder die Touristeninformation.',
     failed: 'Dieses Handy kann {{contact}} nicht öffnen',
   },
-  gone: {
+  withdrawn: {
     title: 'Diese Fahrt steht nicht im Fahrplan',
     message: 'Der Fahrplan wurde vielleicht inzwischen aktualisiert.',
     action: 'Aktuelle Busse zeigen',

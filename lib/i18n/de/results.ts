@@ -32,6 +32,7 @@ export const results: Translations['results'] = {
   return: {
     eyebrow: 'Rückfahrt',
     last: 'Letzter Bus zurück um {time}',
+    lastAfterWalk: 'Bis {time} los zum letzten Bus zurück',
     arrival: 'Ankunft in {{origin}} um {arrival}.',
     previous: 'Der Bus davor fährt um {previous}.',
     stay: 'So hast du bis zu {{duration}} in {{destination}}.',
@@ -66,6 +67,8 @@ export const results: Translations['results'] = {
     title: 'Du bist schon da',
     message: 'Start und Ziel sind derselbe Ort.',
   },
+  showToday: 'Heute zeigen',
+  openUpdates: 'Fahrplanstand ansehen',
   changePlaces: 'Orte ändern',
   noStop: {
     title: 'Keine Haltestelle in Gehweite von {{name}}',

@@ -11,11 +11,12 @@ export const itinerary = {
     noFallback: 'If you miss it, there is no later bus to your destination that day.',
   },
   viewOnMap: 'View on map',
-  save: 'Save trip',
+  save_one: 'Save trip',
+  save_other: 'Save both trips',
   saved: 'Saved',
-  savedLabel: 'Trip saved. Open Saved',
-  savedToast: 'Trip saved',
-  saveFailed: 'The trip could not be saved. Free some storage and try again.',
+  savedLabel: 'Saved. Open your saved trips',
+  savedToast_one: 'Trip saved',
+  savedToast_other: 'Both trips saved',
   share: {
     label: 'Share this trip',
     failed: 'Sharing isn’t available right now',
@@ -28,13 +29,12 @@ export const itinerary = {
     translation:
       '“Hello! I would like to get off at this stop, please. Could you tell me when we get there?”',
     previousStops: 'Stops just before yours',
-    yourStop: 'Your stop',
   },
   contact: {
     none: 'We have no contact for this operator. Ask the driver or a tourist office.',
     failed: 'This phone can’t open {{contact}}',
   },
-  gone: {
+  withdrawn: {
     title: 'This trip isn’t in the timetable',
     message: 'The timetable may have been updated since it was planned.',
     action: 'Show current buses',

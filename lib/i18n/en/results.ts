@@ -30,6 +30,7 @@ export const results = {
   return: {
     eyebrow: 'Getting back',
     last: 'Last bus back at {time}',
+    lastAfterWalk: 'Leave by {time} for the last bus back',
     arrival: 'Arrives in {{origin}} at {arrival}.',
     previous: 'The one before it leaves at {previous}.',
     stay: 'That gives you up to {{duration}} in {{destination}}.',
@@ -63,6 +64,8 @@ export const results = {
     title: 'You’re already there',
     message: 'The start and the destination are the same place.',
   },
+  showToday: 'Show today',
+  openUpdates: 'See timetable status',
   changePlaces: 'Change the places',
   noStop: {
     title: 'No stop within a walk of {{name}}',

@@ -13,11 +13,12 @@ export const itinerary: Translations['itinerary'] = {
     noFallback: 'Se o perder, não há outro autocarro para o seu destino nesse dia.',
   },
   viewOnMap: 'Ver no mapa',
-  save: 'Guardar viagem',
+  save_one: 'Guardar viagem',
+  save_other: 'Guardar as duas viagens',
   saved: 'Guardada',
-  savedLabel: 'Viagem guardada. Abrir Guardados',
-  savedToast: 'Viagem guardada',
-  saveFailed: 'Não foi possível guardar a viagem. Liberte espaço e tente de novo.',
+  savedLabel: 'Guardada. Abrir as viagens guardadas',
+  savedToast_one: 'Viagem guardada',
+  savedToast_other: 'Viagens guardadas',
   share: {
     label: 'Partilhar esta viagem',
     failed: 'De momento não é possível partilhar',
@@ -29,13 +30,12 @@ export const itinerary: Translations['itinerary'] = {
     leg: 'Autocarro {{route}}, saída em {{stop}}',
     translation: 'Mostre este cartão ao entrar no autocarro.',
     previousStops: 'Paragens antes da sua',
-    yourStop: 'A sua paragem',
   },
   contact: {
     none: 'Não temos contacto deste operador. Pergunte ao motorista ou num posto de turismo.',
     failed: 'Este telemóvel não consegue abrir {{contact}}',
   },
-  gone: {
+  withdrawn: {
     title: 'Esta viagem não consta do horário',
     message: 'O horário pode ter sido atualizado entretanto.',
     action: 'Ver os autocarros atuais',

@@ -32,6 +32,7 @@ export const results: Translations['results'] = {
   return: {
     eyebrow: 'Regresso',
     last: 'Último regresso às {time}',
+    lastAfterWalk: 'Saia até às {time} para o último regresso',
     arrival: 'Chega a {{origin}} às {arrival}.',
     previous: 'O anterior parte às {previous}.',
     stay: 'Fica com até {{duration}} em {{destination}}.',
@@ -65,6 +66,8 @@ export const results: Translations['results'] = {
     title: 'Já lá está',
     message: 'A partida e o destino são o mesmo local.',
   },
+  showToday: 'Ver hoje',
+  openUpdates: 'Ver o estado dos horários',
   changePlaces: 'Alterar os locais',
   noStop: {
     title: 'Sem paragem a curta distância a pé de {{name}}',

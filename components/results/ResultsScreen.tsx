@@ -1,0 +1,164 @@
+import { useRouter } from 'expo-router';
+import { useMemo, useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useWindowDimensions, type LayoutRectangle, type ScrollView } from 'react-native';
+
+import { useAzoresToday } from '../../lib/clock/useAzoresNow';
+import { useDependencies } from '../../lib/dependencies/appDependencies';
+import { useFormatters } from '../../lib/i18n/useFormatters';
+import { formatResultsParams } from '../../lib/navigation/links';
+import { planTrip } from '../../lib/planner';
+import type { PlanQuery } from '../../lib/planner/types';
+import { isDeviceOnAzoresTime, isWithinValidity, type ServiceDate } from '../../lib/timetable/calendar';
+import { formatClockTime, MINUTES_PER_DAY } from '../../lib/timetable/clockTime';
+import { formatLocationKey } from '../../lib/timetable/locationRef';
+import { resolveLocation } from '../../lib/timetable/resolveLocation';
+import type { Timetable } from '../../lib/timetable/timetable';
+import { TimetableGate } from '../islands/TimetableGate';
+import {
+  Button,
+  EmptyState,
+  IconButton,
+  NotFoundScreen,
+  OutsideValidityState,
+  SampleNotice,
+  Screen,
+  ScreenScrollView,
+  ScreenTitle,
+  ValidityNotice,
+} from '../ui';
+import { ItineraryList } from './ItineraryList';
+import { NoBusState } from './NoBusState';
+import { NoStopNearbyState } from './NoStopNearbyState';
+import { WeekStrip } from './WeekStrip';
+
+interface ResultsScreenProps {
+  query: PlanQuery;
+  isReturn: boolean;
+}
+
+function useQuerySummary({ date, timeMinutes, mode }: PlanQuery): string {
+  const { t } = useTranslation();
+  const { formatDate } = useFormatters();
+  const { clock } = useDependencies();
+  const isWholeDay = timeMinutes === (mode === 'departAfter' ? 0 : MINUTES_PER_DAY - 1);
+  const parts = [
+    formatDate(date, 'long'),
+    isWholeDay ? t('results.when.allDay') : t(`results.when.${mode}`, { time: formatClockTime(timeMinutes) }),
+  ];
+  if (!isDeviceOnAzoresTime(clock.getEpochMilliseconds())) parts.push(t('common.azoresTime'));
+  return parts.join(' · ');
+}
+
+function Results({
+  timetable,
+  title,
+  query,
+  isReturn,
+}: ResultsScreenProps & { timetable: Timetable; title: string }) {
+  const { t } = useTranslation();
+  const router = useRouter();
+  const today = useAzoresToday();
+  const windowHeight = useWindowDimensions().height;
+  const scrollViewRef = useRef<ScrollView>(null);
+  const summary = useQuerySummary(query);
+  const result = useMemo(() => planTrip(timetable, query), [timetable, query]);
+  const { status } = result;
+  const hasTimes = status === 'ok' || status === 'noneAtThisTime' || status === 'noneOnDate';
+  const pairKey = `${formatLocationKey(query.origin)} ${formatLocationKey(query.destination)}`;
+
+  const changeQuery = (changes: Partial<PlanQuery>) =>
+    router.setParams(formatResultsParams({ ...query, ...changes }, { isReturn }));
+  const showWholeDay = (date: ServiceDate) => changeQuery({ date, timeMinutes: 0, mode: 'departAfter' });
+  const swapLocations = () =>
+    router.setParams(formatResultsParams({ ...query, origin: query.destination, destination: query.origin }));
+
+  function scrollIntoView({ y, height }: LayoutRectangle) {
+    const overflow = y + height - windowHeight * 0.75;
+    if (overflow > 0) scrollViewRef.current?.scrollTo({ y: overflow, animated: false });
+  }
+
+  return (
+    <Screen
+      hasBackButton
+      actions={<IconButton icon="swap-vertical" label={t('plan.swap')} onPress={swapLocations} />}
+    >
+      <ScreenScrollView ref={scrollViewRef}>
+        <ScreenTitle title={title} subtitle={summary} />
+        {hasTimes && (
+          <>
+            <SampleNotice provenance={timetable.provenance} />
+            {today >= timetable.island.validFrom && (
+              <ValidityNotice validity={timetable.island} today={today} />
+            )}
+            <WeekStrip key={pairKey} timetable={timetable} query={query} onSelectDate={showWholeDay} />
+          </>
+        )}
+        {status === 'ok' && (
+          <ItineraryList
+            key={`${pairKey} ${summary}`}
+            timetable={timetable}
+            query={query}
+            itineraries={result.itineraries}
+            isReturn={isReturn}
+            onLatestLayout={scrollIntoView}
+          />
+        )}
+        {(status === 'noneAtThisTime' || status === 'noneOnDate') && (
+          <NoBusState timetable={timetable} query={query} result={result} onSelectDate={showWholeDay} />
+        )}
+        {status === 'noStopNearby' && (
+          <NoStopNearbyState
+            timetable={timetable}
+            query={query}
+            result={result}
+            onChangeQuery={changeQuery}
+          />
+        )}
+        {status === 'outsideValidity' && (
+          <OutsideValidityState island={timetable.island} date={query.date}>
+            {isWithinValidity(today, timetable.island) && (
+              <Button label={t('results.showToday')} onPress={() => showWholeDay(today)} />
+            )}
+            <Button
+              variant="secondary"
+              label={t('results.openUpdates')}
+              onPress={() => router.dismissTo('/more')}
+            />
+          </OutsideValidityState>
+        )}
+        {(status === 'differentIslands' || status === 'samePlace') && (
+          <EmptyState
+            icon={status === 'samePlace' ? 'location' : 'boat'}
+            title={t(`results.${status}.title`)}
+            message={t(`results.${status}.message`)}
+          >
+            <Button label={t('results.changePlaces')} onPress={() => router.dismissTo('/')} />
+          </EmptyState>
+        )}
+      </ScreenScrollView>
+    </Screen>
+  );
+}
+
+export function ResultsScreen({ query, isReturn }: ResultsScreenProps) {
+  const { t } = useTranslation();
+
+  function renderResults(originTimetable: Timetable, destinationTimetable: Timetable) {
+    const origin = resolveLocation(originTimetable, query.origin);
+    const destination = resolveLocation(destinationTimetable, query.destination);
+    if (!origin || !destination) return <NotFoundScreen />;
+    const title = t('common.fromTo', { origin: origin.name, destination: destination.name });
+    return <Results timetable={originTimetable} title={title} query={query} isReturn={isReturn} />;
+  }
+
+  return (
+    <TimetableGate islandId={query.origin.islandId}>
+      {(originTimetable) => (
+        <TimetableGate islandId={query.destination.islandId}>
+          {(destinationTimetable) => renderResults(originTimetable, destinationTimetable)}
+        </TimetableGate>
+      )}
+    </TimetableGate>
+  );
+}
