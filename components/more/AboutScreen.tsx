@@ -3,8 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { useIslands } from '../../lib/datasets';
+import type { InstalledDataset } from '../../lib/datasets/datasetFiles';
 import { useDependencies } from '../../lib/dependencies/appDependencies';
 import { spacing } from '../../lib/theme';
+import { OperatorContact } from '../itinerary/OperatorContact';
 import {
   AppText,
   Card,
@@ -16,7 +18,6 @@ import {
   ScreenTitle,
   SectionLabel,
 } from '../ui';
-import { OperatorCard } from './OperatorCard';
 
 const NOTES = [
   { name: 'independence', icon: 'compass' },
@@ -35,6 +36,22 @@ function TextCard({ paragraphs }: { paragraphs: string[] }) {
         </AppText>
       ))}
     </Card>
+  );
+}
+
+function OperatorSection({ islandName, dataset }: { islandName: string; dataset: InstalledDataset }) {
+  return (
+    <>
+      <View style={styles.operatorHeader}>
+        <AppText role="heading" variant="cardTitle">
+          {islandName}
+        </AppText>
+        <AppText variant="small" color="onSurfaceMuted">
+          {dataset.provenance.credit}
+        </AppText>
+      </View>
+      <OperatorContact island={dataset} provenance={dataset.provenance} />
+    </>
   );
 }
 
@@ -67,7 +84,7 @@ export function AboutScreen() {
         <SectionLabel>{t('more.about.operators')}</SectionLabel>
         {islands.map(
           ({ id, name, installed }) =>
-            installed && <OperatorCard key={id} islandName={name} dataset={installed} />,
+            installed && <OperatorSection key={id} islandName={name} dataset={installed} />,
         )}
         {islands.every(({ installed }) => !installed) && (
           <TextCard paragraphs={[t('more.about.noOperators')]} />
@@ -86,5 +103,6 @@ export function AboutScreen() {
 const styles = StyleSheet.create({
   note: { flexDirection: 'row', gap: spacing.md, padding: spacing.lg },
   noteText: { flex: 1, gap: 2 },
+  operatorHeader: { gap: 2, marginHorizontal: spacing.xs },
   textCard: { gap: spacing.sm },
 });

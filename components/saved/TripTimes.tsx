@@ -29,7 +29,7 @@ export function useSpokenTripTimes({
 }: Omit<TripTimesProps, 'timeColor'>): string {
   const { t } = useTranslation();
   const { formatSpokenTimeRange } = useFormatters();
-  const routes = listBusLegs(detail).map(({ route }) => t('saved.spokenRoute', { route: route.shortName }));
+  const routes = listBusLegs(detail).map(({ route }) => t('results.spokenRoute', { route: route.shortName }));
   const times = areTimesHidden ? [] : [formatSpokenTimeRange(getDeparture(detail), getArrival(detail))];
   return [...(routes.length > 0 ? routes : [t('saved.walkOnly')]), ...times, ...warnings].join(', ');
 }

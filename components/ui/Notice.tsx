@@ -1,9 +1,11 @@
 import { StyleSheet, View } from 'react-native';
 
 import { radii, spacing, useTheme } from '../../lib/theme';
+import type { ScheduledTime } from '../../lib/timetable/clockTime';
 import { AppText } from './AppText';
 import { Button } from './Button';
 import { Icon, type IconName } from './Icon';
+import { TimeSentence } from './TimeLabel';
 import { TONES, type Tone } from './tones';
 
 interface NoticeProps {
@@ -11,13 +13,16 @@ interface NoticeProps {
   tone?: Tone;
   title?: string;
   message: string;
+  /** The times that `message` marks with `{name}`, as in `TimeSentence`. */
+  times?: Record<string, ScheduledTime>;
   action?: { label: string; onPress(): void };
 }
 
 /** An inline banner. */
-export function Notice({ icon, tone = 'warning', title, message, action }: NoticeProps) {
+export function Notice({ icon, tone = 'warning', title, message, times, action }: NoticeProps) {
   const { colors } = useTheme();
   const { foreground, background } = TONES[tone];
+  const messageVariant = title === undefined ? 'smallMedium' : 'small';
   return (
     <View style={[styles.notice, { backgroundColor: colors[background] }]}>
       <View style={styles.body}>
@@ -28,9 +33,13 @@ export function Notice({ icon, tone = 'warning', title, message, action }: Notic
               {title}
             </AppText>
           )}
-          <AppText variant={title === undefined ? 'smallMedium' : 'small'} color={foreground}>
-            {message}
-          </AppText>
+          {times ? (
+            <TimeSentence variant={messageVariant} color={foreground} template={message} times={times} />
+          ) : (
+            <AppText variant={messageVariant} color={foreground}>
+              {message}
+            </AppText>
+          )}
         </View>
       </View>
       {action && <Button variant="secondary" isCompact label={action.label} onPress={action.onPress} />}

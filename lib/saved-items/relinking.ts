@@ -1,3 +1,4 @@
+import type { ItineraryDetail, Waypoint } from '../planner/types';
 import { tokenize } from '../search/tokenize';
 import { getDistanceMeters } from '../timetable/geometry';
 import type { LocationRef } from '../timetable/locationRef';
@@ -72,4 +73,22 @@ export function isSavedPlaceAt(timetable: Timetable, place: SavedPlace, location
   if (linked.type === 'place') return linked.id === location.id;
   const { stopIndexes } = getStopGroup(timetable, timetable.stopIndexById.get(linked.id)!);
   return stopIndexes.some((stopIndex) => timetable.stops[stopIndex].id === location.id);
+}
+/**
+ * Gives each stop of `snapshot` its id in `timetable`, or null when it has none, so that a stale id never
+ * opens another village's stop.
+ */
+export function relinkSnapshot(timetable: Timetable | null, snapshot: ItineraryDetail): ItineraryDetail {
+  function relinkWaypoint(waypoint: Waypoint): Waypoint {
+    const location =
+      timetable && waypoint.stopId !== null ? relinkLocation(timetable, waypoint, 'stop') : null;
+    return { ...waypoint, stopId: location?.id ?? null };
+  }
+  const legs = snapshot.legs.map((leg) => ({
+    ...leg,
+    from: relinkWaypoint(leg.from),
+    to: relinkWaypoint(leg.to),
+    ...(leg.type === 'bus' && { intermediateCalls: leg.intermediateCalls.map(relinkWaypoint) }),
+  }));
+  return { ...snapshot, legs };
 }

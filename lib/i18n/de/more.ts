@@ -85,10 +85,6 @@ export const more: Translations['more'] = {
     },
     operators: 'Betreiber und Quellen',
     noOperators: 'Lade eine Insel, um die Kontakte des Betreibers und die Quelle der Zeiten zu sehen.',
-    website: 'Website',
-    phone: 'Telefon',
-    email: 'E-Mail',
-    linkFailed: 'Dieses Handy konnte {{target}} nicht öffnen',
     credits: 'Nachweise',
     geographyCredit:
       'Inselumrisse und Ortsnamen © OpenStreetMap-Mitwirkende, unter der Open Database License.',

@@ -82,10 +82,6 @@ export const more = {
     },
     operators: 'Operators and sources',
     noOperators: 'Download an island to see its operator’s contacts and the source of its times.',
-    website: 'Website',
-    phone: 'Phone',
-    email: 'Email',
-    linkFailed: 'This phone could not open {{target}}',
     credits: 'Credits',
     geographyCredit:
       'Island outlines and place names © OpenStreetMap contributors, under the Open Database License.',

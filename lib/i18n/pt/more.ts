@@ -84,10 +84,6 @@ export const more: Translations['more'] = {
     },
     operators: 'Operadores e fontes',
     noOperators: 'Transfira uma ilha para ver os contactos do operador e a fonte dos horários.',
-    website: 'Site',
-    phone: 'Telefone',
-    email: 'E-mail',
-    linkFailed: 'Este telemóvel não conseguiu abrir {{target}}',
     credits: 'Créditos',
     geographyCredit:
       'Contornos das ilhas e topónimos © contribuidores do OpenStreetMap, sob a Open Database License.',
