@@ -1,4 +1,4 @@
-import { getScale, getZoom, type Box, type Point } from './projection';
+import { getScale, getZoom, isInsideBox, type Box, type Point } from './projection';
 
 // Functions marked 'worklet' also run on the UI thread, and may call only worklets declared above them.
 
@@ -43,7 +43,7 @@ export function toMapPoint(screenPoint: Point, camera: Camera, viewSize: Size): 
 }
 
 /** Returns the camera at `zoom` that shows `mapPoint` at `screenPoint`. */
-export function anchorCamera(mapPoint: Point, screenPoint: Point, zoom: number, viewSize: Size): Camera {
+function anchorCamera(mapPoint: Point, screenPoint: Point, zoom: number, viewSize: Size): Camera {
   'worklet';
   const scale = getScale(zoom);
   return {
@@ -97,7 +97,20 @@ export function interpolateCamera(from: Camera, to: Camera, progress: number): C
 }
 
 export function getBoxCentre({ left, top, right, bottom }: Box): Point {
+  'worklet';
   return { x: (left + right) / 2, y: (top + bottom) / 2 };
+}
+
+/** Returns the camera that centres `mapPoint` in `screenBox`, or null when it is inside the box already. */
+export function bringIntoView(
+  camera: Camera,
+  mapPoint: Point,
+  screenBox: Box,
+  viewSize: Size,
+): Camera | null {
+  'worklet';
+  if (isInsideBox(toScreenPoint(mapPoint, camera, viewSize), screenBox)) return null;
+  return anchorCamera(mapPoint, getBoxCentre(screenBox), camera.zoom, viewSize);
 }
 
 /** Returns the camera that centres `mapBox` in `screenBox`, as large as fits. */

@@ -1,9 +1,8 @@
 import { findIsland } from '../islands';
 import type { ItineraryDetail, LegDetail, Waypoint } from '../planner/types';
 import type { Route, Stop } from '../timetable/datasetSchema';
-import { getStopGroup } from '../timetable/stopGroups';
 import type { Timetable } from '../timetable/timetable';
-import type { MapContent } from './mapContent';
+import { findGroupStop, type MapContent } from './mapContent';
 import { getMapNetwork, type NetworkStop, type RouteLine } from './mapNetwork';
 import { getBoundingBox, projectCoordinates, type Box, type Point } from './projection';
 import { projectShape, traceStops, type Polyline } from './routeGeometry';
@@ -44,14 +43,10 @@ interface Highlight {
   markers: UnthinnedMarker[];
 }
 
-function getGroupStopId(timetable: Timetable, stopId: string): string {
-  return getStopGroup(timetable, timetable.stopIndexById.get(stopId)!).stop.id;
-}
-
 function highlightRoute(timetable: Timetable, route: Route, orderedStops: Stop[]): Highlight {
   const { lines, stops } = getMapNetwork(timetable);
   const [startStopId, endStopId] = [orderedStops[0], orderedStops[orderedStops.length - 1]].map(
-    (stop) => stop && getGroupStopId(timetable, stop.id),
+    (stop) => stop && findGroupStop(timetable, stop.id)!.id,
   );
   const markers = stops
     .filter(({ routeIds }) => routeIds.includes(route.id))
@@ -74,7 +69,7 @@ function highlightItinerary(timetable: Timetable, { legs }: ItineraryDetail): Hi
   const calls: { marker: UnthinnedMarker; priority: number }[] = [];
 
   function createMarker(waypoint: Waypoint, kind: MarkerKind, leg: LegDetail): UnthinnedMarker {
-    const stopId = waypoint.stopId === null ? null : getGroupStopId(timetable, waypoint.stopId);
+    const stopId = waypoint.stopId === null ? null : findGroupStop(timetable, waypoint.stopId)!.id;
     const route = leg.type === 'bus' ? leg.route : null;
     return { ...projectCoordinates(waypoint), stopId, name: waypoint.name, kind, route };
   }

@@ -79,6 +79,7 @@ export function expandBox({ left, top, right, bottom }: Box, margin: number): Bo
 }
 
 export function isInsideBox({ x, y }: Point, box: Box): boolean {
+  'worklet';
   return x >= box.left && x <= box.right && y >= box.top && y <= box.bottom;
 }
 

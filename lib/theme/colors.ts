@@ -41,6 +41,9 @@ export const lightColors = {
   mapShore: '#DDECEE',
   mapLand: '#EDEFDD',
   mapCoast: '#C3CDB0',
+  /** The outline of a map label. */
+  mapHalo: '#FAFAF2',
+  mapMinorStop: '#7C8C8E',
 };
 
 export type ThemeColors = typeof lightColors;
@@ -85,4 +88,6 @@ export const darkColors: ThemeColors = {
   mapShore: '#12303A',
   mapLand: '#24392F',
   mapCoast: '#3C5848',
+  mapHalo: '#101F22',
+  mapMinorStop: '#869A9C',
 };
