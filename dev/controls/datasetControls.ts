@@ -1,7 +1,6 @@
 import { readFile } from 'node:fs/promises';
 import path from 'node:path';
 import { parse as parseQueryString } from 'node:querystring';
-import { PassThrough } from 'node:stream';
 
 import type { FastifyInstance } from 'fastify';
 import { z } from 'zod';
@@ -38,10 +37,14 @@ export function registerDatasetControls(server: FastifyInstance, datasetDirector
 
     const datasets = readPublishedDatasets(datasetDirectory);
     const { status, body, isStalled } = createScenarioResponse(datasets, scenario.data, request.url);
-    reply.code(status).type('application/json');
-    if (!isStalled) return reply.send(body);
-    const unendingStream = new PassThrough();
-    unendingStream.write(body);
-    return reply.send(unendingStream);
+    // The routes' gzip hook would cache one scenario's body for another, and wait for a stalled body to end.
+    reply.hijack();
+    reply.raw.writeHead(status, {
+      'access-control-allow-origin': '*',
+      'cache-control': 'no-store',
+      'content-type': 'application/json',
+    });
+    reply.raw.write(body);
+    if (!isStalled) reply.raw.end();
   });
 }
