@@ -7,6 +7,7 @@ import { AppState, type AppStateStatus } from 'react-native';
 import { FakeStore } from '../../dev/billing/fakeStore';
 import { DependenciesContext, type AppDependencies } from '../../lib/dependencies/appDependencies';
 import { DeviceDateTimePicker } from '../../lib/dependencies/DeviceDateTimePicker';
+import { setDeviceTimeZone } from './deviceTimeZone';
 import { MemoryFileStorage } from './memoryFileStorage';
 import { mockConnectivity } from './mockConnectivity';
 import { DATASET_SERVER_URL, MockDatasetServer } from './mockDatasetServer';
@@ -21,6 +22,8 @@ const SETTLE_STEP_MILLISECONDS = 10;
 export interface RenderAppOptions extends LaunchOptions {
   /** What the dataset server does from the first request on. */
   scenario?: MockDatasetServer['scenario'];
+  /** The phone's IANA time zone. Defaults to Atlantic/Azores. */
+  timeZone?: string;
   dependencies?: Partial<AppDependencies>;
 }
 
@@ -51,6 +54,7 @@ function mockAppState(): (status: AppStateStatus) => void {
 
 /** Starts the whole app through the real router, with fake timers, and resolves when it has loaded. */
 export async function renderApp(options: RenderAppOptions = {}) {
+  setDeviceTimeZone(options.timeZone);
   let epochMilliseconds = Date.parse(options.now ?? TEST_TIME);
   const fileStorage = new MemoryFileStorage();
   const store = new FakeStore();
