@@ -8,6 +8,7 @@ import { serializeDataset, type DatasetFile } from './output/datasetFile';
 import { readManifest, readPublishedDataset, writePublication } from './output/outputDirectory';
 import { Diagnostics } from './source/diagnostics';
 import type { IslandSource } from './sourceDirectories';
+import { verifyCurrentPeriodKept } from './verify/verifyDates';
 
 export interface PublicationOptions {
   sources: IslandSource[];
@@ -39,16 +40,19 @@ export interface PublicationResult {
   diagnostics: Diagnostics;
 }
 
-async function describeChanges(dataset: Dataset, outputDirectory: string, publishedEntry?: ManifestEntry) {
+/** Returns the change report. Throws a `SourceError` when `dataset` must not replace the published version. */
+async function compareWithPublished(
+  dataset: Dataset,
+  { publishedEntry, sourcePath, today }: BuildOptions,
+  outputDirectory: string,
+) {
   if (!publishedEntry) return ['First publication'];
   if (publishedEntry.datasetVersion === dataset.island.datasetVersion) return ['Unchanged'];
+  const heading = `Replaces version ${publishedEntry.datasetVersion}`;
   const publishedDataset = await readPublishedDataset(outputDirectory, publishedEntry);
-  return [
-    `Replaces version ${publishedEntry.datasetVersion}`,
-    ...(publishedDataset
-      ? listChanges(publishedDataset, dataset)
-      : ['Its file is unreadable; no comparison']),
-  ];
+  if (!publishedDataset) return [`${heading}, whose file is unreadable`];
+  verifyCurrentPeriodKept(dataset, publishedDataset, today, { file: sourcePath });
+  return [heading, ...listChanges(publishedDataset, dataset)];
 }
 
 function prepareIsland(options: BuildOptions, outputDirectory: string, diagnostics: Diagnostics) {
@@ -62,7 +66,7 @@ function prepareIsland(options: BuildOptions, outputDirectory: string, diagnosti
       placeCount: dataset.places.length,
       tripCount: dataset.trips.length,
       stopTimeCount: dataset.stopTimes.length,
-      changes: await describeChanges(dataset, outputDirectory, options.publishedEntry),
+      changes: await compareWithPublished(dataset, options, outputDirectory),
     };
     return { file, summary };
   });

@@ -1,5 +1,5 @@
 import type { ServiceDate } from '../../lib/timetable/calendar';
-import type { SourceHoliday } from '../source/sourceModel';
+import type { SourceHoliday, SourceLocation } from '../source/sourceModel';
 import { createKeywordFormat, DATE_FORMAT, TEXT_FORMAT } from './cellValues';
 import { PERIOD_NAME_FORMAT } from './daysCell';
 import type { SheetDirectory } from './sheetFile';
@@ -13,6 +13,7 @@ export interface PeriodRange {
   name: string;
   startDate: ServiceDate;
   endDate: ServiceDate;
+  location: SourceLocation;
 }
 
 export interface SheetHoliday extends SourceHoliday {
@@ -35,7 +36,7 @@ export async function readPeriodsSheet(directory: SheetDirectory): Promise<Perio
     if (endDate < startDate) {
       directory.diagnostics.addError(record.location, '"to" is before "from"', `${startDate} to ${endDate}`);
     }
-    return { name, startDate, endDate };
+    return { name, startDate, endDate, location: record.location };
   });
 }
 

@@ -60,7 +60,7 @@ function createCoordinateFormat(maxDegrees: number): CellFormat<number> {
     expectation: `decimal degrees from -${maxDegrees} to ${maxDegrees}`,
     parse(text) {
       const decimalText = text.replace('\u2212', '-').replace(',', '.');
-      if (!/^[+-]?\d+(\.\d+)?$/.test(decimalText)) return null;
+      if (!/^[+-]?\d+(\.\d+)?(e[+-]?\d+)?$/i.test(decimalText)) return null;
       const degrees = Number(decimalText);
       return Math.abs(degrees) <= maxDegrees ? degrees : null;
     },

@@ -12,7 +12,7 @@ import {
 } from './cellValues';
 import type { SheetDirectory } from './sheetFile';
 import { readColumnRecords, type SheetRecord } from './sheetRecord';
-import type { FindStops } from './stopLookup';
+import { createStopLookup, type FindStops } from './stopLookup';
 
 export const STOPS_FILE = 'stops.csv';
 export const ROUTES_FILE = 'routes.csv';
@@ -37,13 +37,23 @@ function readNamedPoint<Name extends string>(record: SheetRecord<Name | PointCol
   return { id: record.getText('id') || toSlug(name), name, aliases, lat, lon, location: record.location };
 }
 
-/** Returns null when the file is unreadable. */
-export async function readStopsSheet(directory: SheetDirectory): Promise<SourceStop[] | null> {
+/** `stops` is null when the file is unreadable. */
+export async function readStopsSheet(
+  directory: SheetDirectory,
+): Promise<{ stops: SourceStop[] | null; findStops: FindStops }> {
   const records = await readColumnRecords(directory, STOPS_FILE, {
     required: ['name', 'lat', 'lon'],
     optional: ['id', 'aliases'],
   });
-  return records && records.flatMap((record) => readNamedPoint(record) ?? []);
+  if (!records) return { stops: null, findStops: () => null };
+  const stops: SourceStop[] = [];
+  const rejectedReferences: string[] = [];
+  for (const record of records) {
+    const stop = readNamedPoint(record);
+    if (stop) stops.push(stop);
+    else rejectedReferences.push(record.getText('id'), record.getText('name'));
+  }
+  return { stops, findStops: createStopLookup(stops, rejectedReferences) };
 }
 
 /** Returns null when the file is unreadable. */
@@ -62,10 +72,9 @@ export async function readRoutesSheet(directory: SheetDirectory): Promise<Source
   });
 }
 
-/** `findStops` is null when the stops are unreadable, and references to them cannot be checked. */
 export async function readPlacesSheet(
   directory: SheetDirectory,
-  findStops: FindStops | null,
+  findStops: FindStops,
 ): Promise<SourcePlace[]> {
   const records = await readColumnRecords(directory, PLACES_FILE, {
     required: ['name', 'kind', 'lat', 'lon'],
@@ -76,7 +85,7 @@ export async function readPlacesSheet(
     const kind = record.getRequired('kind', KIND_FORMAT);
     const isPositionEstimated = record.getOptional('position', POSITION_FORMAT) === 'estimated';
     const stopIds = splitList(record.getText('stops')).flatMap((reference) => {
-      const stops = findStops?.(reference);
+      const stops = findStops(reference);
       if (stops?.length === 0) directory.diagnostics.addError(record.location, 'Unknown stop', reference);
       return stops?.map((stop) => stop.id) ?? [];
     });

@@ -18,7 +18,6 @@ import {
 } from './networkSheets';
 import { SheetCalendars } from './sheetCalendars';
 import type { SheetDirectory } from './sheetFile';
-import { createStopLookup } from './stopLookup';
 import { readTableSheet, type TableContext, type TableTrip } from './tableSheet';
 
 const TABLES_DIRECTORY = 'tables';
@@ -71,12 +70,18 @@ export async function readSheets(directory: SheetDirectory): Promise<SourceTimet
   }
 
   const metadata = await readIslandSheet(directory, { isWindowRequired: true });
-  const stops = await readStopsSheet(directory);
+  const { stops, findStops } = await readStopsSheet(directory);
   const routes = await readRoutesSheet(directory);
-  const findStops = stops && createStopLookup(stops);
   const places = fileNames.includes(PLACES_FILE) ? await readPlacesSheet(directory, findStops) : [];
   const periodRanges = fileNames.includes(PERIODS_FILE) ? await readPeriodsSheet(directory) : [];
   const holidays = fileNames.includes(HOLIDAYS_FILE) ? await readHolidaysSheet(directory) : [];
+
+  if (holidays.length === 0) {
+    directory.diagnostics.addWarning(
+      { file: HOLIDAYS_FILE },
+      'No holiday is listed, so every date is ordinary',
+    );
+  }
 
   const { validFrom, validTo } = metadata ?? {};
   const islandWindow = validFrom && validTo ? { validFrom, validTo } : null;
@@ -84,6 +89,17 @@ export async function readSheets(directory: SheetDirectory): Promise<SourceTimet
   const routeIds = routes && new Set(routes.map((route) => route.id));
   const daysFormat = createDaysFormat(new Set(periodRanges.map((range) => range.name)));
   const trips = await readTables({ directory, routeIds, findStops, daysFormat, calendars }, fileNames);
+
+  // A misspelt name would silently take one date range out of its period. After an error, a table can be unread.
+  if (!directory.diagnostics.hasErrors()) {
+    for (const { name, location } of calendars.listUnusedPeriodRanges()) {
+      directory.diagnostics.addError(
+        location,
+        'No trip uses this period; correct its name or delete it',
+        name,
+      );
+    }
+  }
 
   if (!metadata || !stops || !routes) return null;
   return { metadata, stops, places, routes, trips, calendars: calendars.listCalendars(), holidays };

@@ -12,6 +12,7 @@ import { formatDaysRule, type DaysRule } from './daysCell';
 /** Creates one calendar for each distinct pair of a days rule and a timetable period. */
 export class SheetCalendars {
   private readonly calendarById = new Map<string, SourceCalendar>();
+  private readonly usedPeriodNames = new Set<string>();
   private readonly rangesByPeriodName: Map<string, PeriodRange[]>;
   private readonly holidayByDate: Map<ServiceDate, SheetHoliday>;
 
@@ -30,9 +31,14 @@ export class SheetCalendars {
     const { validFrom = '', validTo = '' } = tableWindow;
     const id = formatDaysRule(rule) + (validFrom || validTo ? `@${validFrom}..${validTo}` : '');
     if (!this.calendarById.has(id)) {
+      [...rule.requiredPeriods, ...rule.excludedPeriods].forEach((name) => this.usedPeriodNames.add(name));
       this.calendarById.set(id, { id, location, ...this.expandRule(rule, tableWindow) });
     }
     return id;
+  }
+
+  listUnusedPeriodRanges(): PeriodRange[] {
+    return [...this.rangesByPeriodName.values()].flat().filter(({ name }) => !this.usedPeriodNames.has(name));
   }
 
   listCalendars(): SourceCalendar[] {

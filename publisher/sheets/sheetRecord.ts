@@ -55,6 +55,21 @@ function findName<Name extends string>(names: readonly Name[], cell: string): Na
   return names.find((name) => name.replaceAll(' ', '') === (NAME_SYNONYMS.get(key) ?? key));
 }
 
+/**
+ * Ignores a column or row of the maintainer's own, with a warning. One that resembles an absent field is an
+ * error, because ignoring a misspelt "valid from" or "position" would change the timetable.
+ */
+function reportUnknownName(
+  label: string,
+  absentNames: string[],
+  location: SourceLocation,
+  diagnostics: Diagnostics,
+) {
+  const similarNames = absentNames.filter((name) => toKey(label).startsWith(name.slice(0, 3)));
+  if (similarNames.length === 0) diagnostics.addWarning(location, 'Ignored an unknown field', label);
+  else diagnostics.addError(location, `Unknown field; expected "${similarNames.join('" or "')}"`, label);
+}
+
 /** Reads a sheet with a header row and one record a row. Returns null when the file is unreadable. */
 export async function readColumnRecords<Name extends string>(
   directory: SheetDirectory,
@@ -70,13 +85,13 @@ export async function readColumnRecords<Name extends string>(
 
   const header = sheet.rows[sheet.headerIndex];
   const names = [...columns.required, ...columns.optional];
+  const absentNames = names.filter((name) => !header.cells.some((cell) => findName([name], cell)));
   const indexByName = new Map<Name, number>();
   header.cells.forEach((cell, index) => {
     if (cell === '' || toKey(cell) === 'notes') return;
     const name = findName(names, cell);
     const location = { file, line: header.line };
-    // Ignoring a misspelt optional column would silently change the timetable.
-    if (!name) diagnostics.addError(location, `Unknown column; expected ${names.join(', ')} or notes`, cell);
+    if (!name) reportUnknownName(cell, absentNames, location, diagnostics);
     else if (indexByName.has(name)) diagnostics.addError(location, 'Duplicate column', cell);
     else indexByName.set(name, index);
   });
@@ -93,20 +108,23 @@ export async function readColumnRecords<Name extends string>(
   });
 }
 
-/** Reads rows of a field name and one value. A row with a single cell of other text is a title. */
+/** Reads rows of a field name and one value. Other rows are titles, if they have one cell or come first. */
 export function readFieldRecord<Name extends string>(
   rows: CsvRow[],
   file: string,
   names: readonly Name[],
   diagnostics: Diagnostics,
 ): SheetRecord<Name> {
+  const absentNames = names.filter((name) => !rows.some((row) => findName([name], listFilledCells(row)[0])));
   const fields = new Map<Name, Field>();
   for (const row of rows) {
     const [label, text = '', extraCell] = listFilledCells(row);
     const name = findName(names, label);
     const location = { file, line: row.line };
     if (!name) {
-      if (text !== '') diagnostics.addError(location, `Unknown row; expected ${names.join(', ')}`, label);
+      if (text === '') continue;
+      if (fields.size === 0) reportUnknownName(label, absentNames, location, diagnostics);
+      else diagnostics.addError(location, `Unknown field; expected one of ${names.join(', ')}`, label);
     } else if (fields.has(name)) {
       diagnostics.addError(location, 'Duplicate row', label);
     } else {

@@ -15,8 +15,7 @@ export interface TableContext {
   directory: SheetDirectory;
   /** Null when routes.csv is unreadable, and references to it cannot be checked. */
   routeIds: ReadonlySet<string> | null;
-  /** Null when stops.csv is unreadable. */
-  findStops: FindStops | null;
+  findStops: FindStops;
   daysFormat: CellFormat<DaysRule>;
   calendars: SheetCalendars;
 }
@@ -62,7 +61,7 @@ function readStopRows(
   const { diagnostics } = context.directory;
   return rows.slice(headerIndex + 1).map(({ cells, line }) => {
     const reference = cells[labelIndex] ?? '';
-    const stops = context.findStops?.(reference);
+    const stops = context.findStops(reference);
     if (stops?.length === 0) diagnostics.addError({ file, line }, 'The stop is not in stops.csv', reference);
     if (stops && stops.length > 1) {
       const stopIds = stops.map((stop) => stop.id).join(', ');

@@ -30,7 +30,7 @@ export class SourceError extends Error {
 /** Collects every problem of one source, so that a single run reports them all. */
 export class Diagnostics {
   private readonly entries: Diagnostic[] = [];
-  private readonly groups = new Map<string, { first: Diagnostic; count: number }>();
+  private readonly groups = new Map<string, { last: Diagnostic; count: number }>();
   private readonly counts: Record<Severity, number> = { error: 0, warning: 0, note: 0 };
 
   addError(location: SourceLocation, message: string, value?: string): void {
@@ -69,7 +69,7 @@ export class Diagnostics {
   listDiagnostics(): Diagnostic[] {
     const overflows = [...this.groups.values()]
       .filter(({ count }) => count > MAX_DIAGNOSTICS_PER_GROUP)
-      .map(({ first: { severity, file, message }, count }) => ({
+      .map(({ last: { severity, file, message }, count }) => ({
         severity,
         file,
         message: `${count - MAX_DIAGNOSTICS_PER_GROUP} more of: ${message}`,
@@ -81,11 +81,13 @@ export class Diagnostics {
   private add(severity: Severity, { file, line }: SourceLocation, message: string, value?: string): void {
     const diagnostic = { severity, file, line, message, value };
     const groupKey = `${severity}\n${file}\n${message}`;
-    const group = this.groups.get(groupKey) ?? { first: diagnostic, count: 0 };
-    this.groups.set(groupKey, group);
-    group.count += 1;
+    const group = this.groups.get(groupKey);
+    const isRepetition = group && group.last.line === line && group.last.value === value;
+    if (isRepetition) return;
+    const count = (group?.count ?? 0) + 1;
+    this.groups.set(groupKey, { last: diagnostic, count });
     this.counts[severity] += 1;
-    if (group.count <= MAX_DIAGNOSTICS_PER_GROUP) this.entries.push(diagnostic);
+    if (count <= MAX_DIAGNOSTICS_PER_GROUP) this.entries.push(diagnostic);
   }
 }
 

@@ -15,8 +15,8 @@ import {
 import type { Dataset } from '../../lib/timetable/datasetSchema';
 import { isServiceActive } from '../../lib/timetable/serviceCalendar';
 import { groupBy } from '../collections';
-import type { Diagnostics } from '../source/diagnostics';
-import type { SourceMetadata } from '../source/sourceModel';
+import { SourceError, type Diagnostics } from '../source/diagnostics';
+import type { SourceLocation, SourceMetadata } from '../source/sourceModel';
 
 /** Some feeds end in 2099 or 9999, so the search for dates without service is bounded. */
 const MAX_CHECKED_DAYS = 5 * 366;
@@ -57,6 +57,21 @@ export function verifyReplacement(
     const message = 'A sample cannot replace the published real timetable';
     diagnostics.addError({ file: location.file }, message, publishedEntry.datasetVersion);
   }
+}
+
+/** Catches a source whose window still covers today, but whose current timetable period has been deleted. */
+export function verifyCurrentPeriodKept(
+  dataset: Dataset,
+  publishedDataset: Dataset,
+  today: ServiceDate,
+  location: SourceLocation,
+): void {
+  const hasServiceToday = ({ services }: Dataset) =>
+    services.some((service) => isServiceActive(service, today));
+  const [firstStartDate] = dataset.services.map((service) => service.startDate).sort();
+  if (firstStartDate <= today || hasServiceToday(dataset) || !hasServiceToday(publishedDataset)) return;
+  const message = `The published version has trips today (${today}) and these start later; include the current timetable period`;
+  throw new SourceError(location, message, firstStartDate);
 }
 
 function formatDateRanges(dates: ServiceDate[]): string[] {
