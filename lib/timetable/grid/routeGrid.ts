@@ -1,6 +1,6 @@
 import { addServiceDays, type AzoresTime, type ServiceDate } from '../calendar';
 import { getTimeSource } from '../callTable';
-import { MINUTES_PER_DAY, type ScheduledTime } from '../clockTime';
+import { getDayOffset, MINUTES_PER_DAY, type ScheduledTime } from '../clockTime';
 import type { DayType, Stop } from '../datasetSchema';
 import { findRouteSummary } from '../routeSummaries';
 import { getActiveServiceIds } from '../serviceCalendar';
@@ -170,4 +170,8 @@ export function findNextColumnIndex(timetable: Timetable, grid: RouteGrid, now: 
     }
   }
   return nextColumnIndex;
+}
+
+export function hasNightTimes({ columns }: RouteGrid): boolean {
+  return columns.some(({ times }) => times.some((time) => time !== null && getDayOffset(time.minutes) > 0));
 }

@@ -1,5 +1,6 @@
 import {
   addServiceDays,
+  getDayType,
   getIsoWeekday,
   getWeekdayDayType,
   listServiceDates,
@@ -26,6 +27,10 @@ export interface TimetablePeriod {
   /** The remaining dates of the day type that are not holidays, up to the next period. */
   ordinaryDays: CalendarDay[];
   nextPeriodStartDate: ServiceDate | null;
+}
+
+interface ServiceSpan extends DateRange {
+  lastActiveDate: ServiceDate;
 }
 
 /** A period spans at least a week, so that a feed with one service per date still has weekly grids. */
@@ -63,17 +68,32 @@ function listActiveDates(timetable: Timetable, service: Service): ServiceDate[] 
   return datesByService.get(service)!;
 }
 
-/** Merges overlapping ranges. A boundary between two results is a date that no service runs across. */
-function mergeRanges(ranges: DateRange[]): DateRange[] {
-  const periods: DateRange[] = [];
-  for (const range of ranges.sort((first, second) => (first.startDate < second.startDate ? -1 : 1))) {
-    const period: DateRange | undefined = periods[periods.length - 1];
+/** Returns the service's date range, widened to its added dates. Null when it never runs in the window. */
+function getServiceSpan(timetable: Timetable, service: Service): ServiceSpan | null {
+  const dates = listActiveDates(timetable, service);
+  if (dates.length === 0) return null;
+  const lastActiveDate = dates[dates.length - 1];
+  return {
+    startDate: dates[0] < service.startDate ? dates[0] : service.startDate,
+    endDate: lastActiveDate > service.endDate ? lastActiveDate : service.endDate,
+    lastActiveDate,
+  };
+}
+
+/** Merges overlapping spans into periods, so no service runs across the boundary between two results. */
+function mergeSpans(spans: ServiceSpan[]): ServiceSpan[] {
+  const periods: ServiceSpan[] = [];
+  for (const span of spans.sort((first, second) => (first.startDate < second.startDate ? -1 : 1))) {
+    const period: ServiceSpan | undefined = periods[periods.length - 1];
     const joinsPeriod =
       period !== undefined &&
-      (range.startDate <= period.endDate ||
-        range.endDate < addServiceDays(period.startDate, MIN_PERIOD_DAYS));
-    if (!joinsPeriod) periods.push({ ...range });
-    else if (range.endDate > period.endDate) period.endDate = range.endDate;
+      (span.startDate <= period.endDate || span.endDate < addServiceDays(period.startDate, MIN_PERIOD_DAYS));
+    if (joinsPeriod) {
+      if (span.endDate > period.endDate) period.endDate = span.endDate;
+      if (span.lastActiveDate > period.lastActiveDate) period.lastActiveDate = span.lastActiveDate;
+    } else {
+      periods.push({ ...span });
+    }
   }
   return periods;
 }
@@ -86,11 +106,10 @@ export function findTimetablePeriod(
   timetable: Timetable,
   { services, dayType, date }: { services: readonly Service[]; dayType: DayType; date: ServiceDate },
 ): TimetablePeriod {
-  const serviceRanges = services
-    .map((service) => listActiveDates(timetable, service))
-    .filter((dates) => dates.length > 0)
-    .map((dates) => ({ startDate: dates[0], endDate: dates[dates.length - 1] }));
-  const [currentPeriod, nextPeriod] = mergeRanges(serviceRanges).filter(({ endDate }) => endDate >= date);
+  const serviceSpans = services.flatMap((service) => getServiceSpan(timetable, service) ?? []);
+  const [currentPeriod, nextPeriod] = mergeSpans(serviceSpans).filter(
+    ({ lastActiveDate }) => lastActiveDate >= date,
+  );
   const nextPeriodStartDate = nextPeriod?.startDate ?? null;
 
   // After its last date, a day type keeps the window's final week: Saturday is not empty on a final Monday.
@@ -107,4 +126,13 @@ export function findTimetablePeriod(
     ordinaryDays: listOrdinaryDays(timetable, dayType).filter((day) => isInPeriod(day.date)),
     nextPeriodStartDate,
   };
+}
+
+/** Returns the day type whose trips run on `date`: on a holiday, usually Sunday. */
+export function getOperatingDayType({ services }: Timetable, date: ServiceDate): DayType {
+  const dayType = getDayType(date);
+  const activeDayTypes = services
+    .filter((service) => isServiceActive(service, date))
+    .map((service) => service.dayType);
+  return activeDayTypes.includes(dayType) ? dayType : (activeDayTypes[0] ?? dayType);
 }

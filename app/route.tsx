@@ -1,0 +1,2 @@
+// Route detail for screens outside the tabs, so that Back returns to them.
+export { default } from './(tabs)/routes/detail';

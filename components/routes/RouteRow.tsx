@@ -1,0 +1,70 @@
+import { useRouter } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { createRouteLink } from '../../lib/navigation/links';
+import type { RouteMatch } from '../../lib/search';
+import { spacing } from '../../lib/theme';
+import { AppText, Icon, RouteBadge, Touchable } from '../ui';
+import type { ServiceDayFormatters } from './useServiceDayFormatters';
+
+/** From this font scale, the badge sits above the name, which then has the whole width. */
+const STACKED_FONT_SCALE = 1.5;
+
+export function RouteRow({ match, formatters }: { match: RouteMatch; formatters: ServiceDayFormatters }) {
+  const { t } = useTranslation();
+  const router = useRouter();
+  const isStacked = useWindowDimensions().fontScale >= STACKED_FONT_SCALE;
+  const { route, directions, weekdays } = match.summary;
+  const { originName: origin, destinationName: destination } = directions[0];
+
+  function formatEndPoints(): string | null {
+    if (origin === destination) return t('routes.loop', { stop: origin });
+    if (directions.length === 1) return t('routes.oneWay', { origin, destination });
+    const isInName = route.longName.includes(origin) && route.longName.includes(destination);
+    return isInName ? null : `${origin} – ${destination}`;
+  }
+
+  const detail = match.stopName === null ? formatEndPoints() : t('routes.callsAt', { stop: match.stopName });
+  const spokenParts = [
+    t('routes.routeName', { name: route.shortName }),
+    route.longName,
+    detail,
+    formatters.formatSpokenWeekdays(weekdays),
+  ];
+
+  return (
+    <Touchable
+      label={spokenParts.filter(Boolean).join(', ')}
+      onPress={() => router.push(createRouteLink(route.islandId, route.id))}
+      style={[styles.row, isStacked ? styles.stacked : styles.inline]}
+    >
+      <RouteBadge route={route} isLarge />
+      <View style={[styles.text, !isStacked && styles.fill]}>
+        <AppText variant="bodyStrong">{route.longName}</AppText>
+        {detail !== null && (
+          <AppText variant="small" color="onSurfaceMuted">
+            {detail}
+          </AppText>
+        )}
+        <View style={styles.days}>
+          <Icon name="calendar-clear-outline" size={13} color="onSurfaceMuted" />
+          <AppText variant="small" color="onSurfaceMuted" style={styles.daysText}>
+            {formatters.formatWeekdays(weekdays)}
+          </AppText>
+        </View>
+      </View>
+      {!isStacked && <Icon name="chevron-forward" size={18} color="onSurfaceMuted" />}
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingVertical: 14 },
+  inline: { flexDirection: 'row', alignItems: 'center' },
+  stacked: { alignItems: 'flex-start' },
+  text: { gap: 2, maxWidth: '100%' },
+  fill: { flex: 1 },
+  days: { flexDirection: 'row', alignItems: 'center', gap: 5 },
+  daysText: { flexShrink: 1 },
+});

@@ -1,0 +1,42 @@
+import * as Haptics from 'expo-haptics';
+import { useTranslation } from 'react-i18next';
+
+import type { NamedLocation } from '../../lib/plan-form/PlanFormProvider';
+import { useSavedPlaces } from '../../lib/saved-items';
+import type { Timetable } from '../../lib/timetable/timetable';
+import { IconButton, useShowToast } from '../ui';
+
+export function SaveStopButton({ timetable, location }: { timetable: Timetable; location: NamedLocation }) {
+  const { t } = useTranslation();
+  const showToast = useShowToast();
+  const { findSavedPlace, savePlace, deletePlace, restorePlace } = useSavedPlaces();
+  const savedPlace = findSavedPlace(timetable, location.ref);
+  const showWriteError = () => showToast({ message: t('saved.writeFailed'), isError: true });
+
+  function toggleSavedPlace() {
+    if (savedPlace) {
+      const undo = {
+        label: t('saved.undo'),
+        onPress: () => void restorePlace(savedPlace).catch(showWriteError),
+      };
+      deletePlace(savedPlace.id).then(
+        () => showToast({ message: t('saved.deleted', { label: savedPlace.label }), action: undo }),
+        () => showToast({ message: t('saved.deleteFailed'), isError: true }),
+      );
+      return;
+    }
+    savePlace(timetable, location.ref).then(() => {
+      void Haptics.notificationAsync(Haptics.NotificationFeedbackType.Success);
+      showToast({ message: t('stop.savedToast', { name: location.name }) });
+    }, showWriteError);
+  }
+
+  return (
+    <IconButton
+      icon={savedPlace ? 'star' : 'star-outline'}
+      color={savedPlace ? 'primary' : 'onSurface'}
+      label={t(savedPlace ? 'stop.unsave' : 'stop.save')}
+      onPress={toggleSavedPlace}
+    />
+  );
+}
