@@ -1,7 +1,7 @@
 import type { ValidityWindow } from '../../lib/timetable/calendar';
 import { checkStopTimeCount } from '../limits';
 import type { CsvRow } from '../source/csv';
-import type { Diagnostics } from '../source/diagnostics';
+import { SourceError, type Diagnostics } from '../source/diagnostics';
 import type { SourceTrip } from '../source/sourceModel';
 import { createKeywordFormat, DATE_FORMAT, TEXT_FORMAT, toKey, toSlug, type CellFormat } from './cellValues';
 import { formatDaysRule, type DaysRule } from './daysCell';
@@ -21,6 +21,9 @@ export interface TableContext {
 }
 
 export type TableTrip = Omit<SourceTrip, 'id'>;
+
+/** A short row stands for blanks, so a small file can describe a very large table. */
+const MAX_CELL_COUNT = 2_000_000;
 
 const FIELD_NAMES = ['line', 'direction', 'valid from', 'valid to'] as const;
 const DIRECTION_FORMAT = createKeywordFormat(['outbound', 'inbound']);
@@ -82,7 +85,7 @@ function checkColumnsHaveDays(rows: CsvRow[], daysRow: CsvRow, file: string, dia
   }
 }
 
-/** Reads the trips of one printed table. Throws a `SourceError` when they exceed the stop time limit. */
+/** Reads the trips of one printed table. Throws a `SourceError` when they exceed a limit. */
 export async function readTableSheet(file: string, context: TableContext): Promise<TableTrip[]> {
   const { diagnostics } = context.directory;
   const sheet = await readSheet(context.directory, file, {
@@ -92,6 +95,14 @@ export async function readTableSheet(file: string, context: TableContext): Promi
   if (!sheet) return [];
 
   const daysRow = sheet.rows[sheet.headerIndex];
+  const cellCount = daysRow.cells.length * sheet.rows.length;
+  if (cellCount > MAX_CELL_COUNT) {
+    throw new SourceError(
+      { file },
+      `The table exceeds the limit of ${MAX_CELL_COUNT} cells`,
+      String(cellCount),
+    );
+  }
   const labelIndex = daysRow.cells.indexOf(listFilledCells(daysRow)[0]);
   const upperRows = sheet.rows.slice(0, sheet.headerIndex);
   const headsignRow = upperRows.find((row) => hasLabel(row.cells, 'headsign'));
