@@ -10,7 +10,7 @@ import { Diagnostics } from './source/diagnostics';
 import type { IslandSource } from './sourceDirectories';
 import { verifyCurrentPeriodKept } from './verify/verifyDates';
 
-export interface PublicationOptions {
+interface PublicationOptions {
   sources: IslandSource[];
   outputDirectory: string;
   /** The current date in the Azores. */

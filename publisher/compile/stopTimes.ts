@@ -3,7 +3,7 @@ import type { StopTime } from '../../lib/timetable/datasetSchema';
 import { getDistanceMeters, type Coordinates } from '../../lib/timetable/geometry';
 import type { SourceCall } from '../source/sourceModel';
 
-export interface CallTimes {
+interface CallTimes {
   arrivalSeconds: number;
   departureSeconds: number;
 }

@@ -12,7 +12,7 @@ export interface SheetDirectory {
 }
 
 /** Identifies the row that gives a sheet its structure. */
-export interface SheetHeader {
+interface SheetHeader {
   description: string;
   matches(cells: string[]): boolean;
 }

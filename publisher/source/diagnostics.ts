@@ -4,7 +4,7 @@ import type { SourceLocation } from './sourceModel';
 /** An error stops publication. A note reports a correction that the publisher made. */
 export type Severity = 'error' | 'warning' | 'note';
 
-export interface Diagnostic extends SourceLocation {
+interface Diagnostic extends SourceLocation {
   severity: Severity;
   message: string;
   /** The offending value, as the source wrote it. */
