@@ -165,6 +165,14 @@ describe('report', () => {
     expect((await publishIslands({ pico: {} })).report).toContain('Unchanged');
   });
 
+  it('lists no trip, stop or calendar when only the credit changed', async () => {
+    await publishIslands({ pico: {} });
+    const { report } = await publishIslands({
+      pico: { 'island.csv': createIslandSheet({ credit: 'Other' }) },
+    });
+    expect(report).toMatch(/Replaces version \w+\n {2}Provenance changed\n\n/);
+  });
+
   it('lists what changed', async () => {
     await publishIslands({
       pico: {

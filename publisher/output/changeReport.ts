@@ -53,7 +53,7 @@ function indexTrips(dataset: Dataset): ComparableByKey {
     const stopTimes = stopTimesByTripId.get(id)!;
     const { dayType, operatingWeekdays } = serviceById.get(serviceId)!;
     const { stopId, departure } = stopTimes[0];
-    const calls = stopTimes.map(({ tripId: _tripId, ...call }) => Object.values(call).join());
+    const calls = stopTimes.map((stopTime) => ({ ...stopTime, tripId: undefined }));
     return {
       key: JSON.stringify([routeId, dayType, stopId, departure]),
       label: `line ${routeById.get(routeId)!.shortName}, ${dayType} ${departure.slice(0, 5)} from ${stopById.get(stopId)!.name}`,
