@@ -80,6 +80,16 @@ module.exports = defineConfig([
     languageOptions: { globals: { __dirname: 'readonly', jest: 'readonly' } },
   },
   {
+    // These load modules synchronously, at a time or from a path that a static import cannot express.
+    files: ['dev/index.tsx', 'e2e/harness/scene.ts'],
+    rules: { '@typescript-eslint/no-require-imports': 'off' },
+  },
+  {
+    // Playwright reads a fixture's dependencies from its destructured parameter, even when there are none.
+    files: ['e2e/**'],
+    rules: { 'no-empty-pattern': ['error', { allowObjectPatternsAsParameters: true }] },
+  },
+  {
     // bench/ installs its own dependencies on first use.
     files: ['bench/**'],
     rules: { 'import/no-unresolved': 'off' },
