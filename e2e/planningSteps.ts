@@ -12,3 +12,17 @@ export async function selectSearchResult(page: Page, text: string, resultLabel =
 export function getItineraryCards(page: Page) {
   return page.getByTestId('itinerary-card').filter({ visible: true });
 }
+
+/** Fills in both places on the Plan screen and opens Results. */
+export async function planBetween(page: Page, originName: string, destinationName: string) {
+  await page.getByRole('button', { name: /^From:/ }).click();
+  await selectSearchResult(page, originName);
+  await page.getByRole('button', { name: /^To:/ }).click();
+  await selectSearchResult(page, destinationName);
+  await page.getByRole('button', { name: 'Plan', exact: true }).click();
+}
+
+/** Screens under the top one stay in the document, so text is looked up among the visible elements. */
+export function getVisibleText(page: Page, text: string | RegExp) {
+  return page.getByText(text, { exact: true }).filter({ visible: true });
+}

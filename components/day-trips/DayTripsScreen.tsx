@@ -63,7 +63,10 @@ function DayTripList({
 
   const header = (
     <View style={styles.header}>
-      <ScreenTitle title={t('dayTrips.title')} subtitle={t('dayTrips.subtitle')} />
+      <ScreenTitle
+        title={t('dayTrips.title')}
+        subtitle={t(date === now.date ? 'dayTrips.subtitleToday' : 'dayTrips.subtitle')}
+      />
       <SampleNotice provenance={timetable.provenance} />
       <DayTripFilters
         query={query}
@@ -72,7 +75,6 @@ function DayTripList({
         onChangeDate={changeDate}
         onChangeBackBy={setBackByMinutes}
       />
-      {date === now.date && <Footnote>{t('dayTrips.fromNow')}</Footnote>}
     </View>
   );
   const emptyState = isWithinValidity(date, island) ? (

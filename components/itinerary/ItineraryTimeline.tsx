@@ -186,7 +186,7 @@ export function ItineraryTimeline({ detail: { legs }, renderTransfer, ...options
 
 const styles = StyleSheet.create({
   card: { paddingVertical: spacing.sm, paddingLeft: spacing.sm },
-  stopLink: { justifyContent: 'center' },
+  stopLink: { justifyContent: 'center', paddingVertical: spacing.sm },
   boardingNote: { marginTop: -spacing.sm, pointerEvents: 'none' },
   inlineRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   inlineText: { flexShrink: 1 },

@@ -14,6 +14,7 @@ import {
 } from '../../lib/planner';
 import { getDurationMinutes, hasBusLeg } from '../../lib/planner/itineraryTimes';
 import type { ItineraryDetail } from '../../lib/planner/types';
+import { formatPairTitle } from '../results/formatPairTitle';
 import { formatTransferSummary } from '../results/formatTransferSummary';
 import { ReturnCard } from '../results/ReturnCard';
 import { useDeferredResult } from '../results/useDeferredResult';
@@ -27,6 +28,7 @@ import {
   Screen,
   ScreenScrollView,
   ScreenTitle,
+  SectionLabel,
   useShowToast,
   ValidityNotice,
 } from '../ui';
@@ -132,9 +134,7 @@ export function ItineraryView({ title, notice, isSaved, isReturn, ...planned }: 
     >
       <ScreenScrollView>
         <ScreenTitle
-          title={
-            title ?? t('common.fromTo', { origin: detail.originName, destination: detail.destinationName })
-          }
+          title={title ?? formatPairTitle(detail.originName, detail.destinationName, t)}
           subtitle={subtitleParts.join(' · ')}
         />
         <SampleNotice provenance={provenance} />
@@ -150,6 +150,7 @@ export function ItineraryView({ title, notice, isSaved, isReturn, ...planned }: 
           <>
             {!isReturn && !isWithinWalk(timetable, query) && <ReturnSection {...planned} />}
             <DriverCardRows {...planned} detail={detail} />
+            <SectionLabel>{t('itinerary.contact.title')}</SectionLabel>
             <OperatorContact island={island} provenance={provenance} />
           </>
         )}

@@ -45,8 +45,8 @@ export function OperatorContact({ island: { operatorName }, provenance }: Operat
           role="link"
           icon={link.icon}
           iconTone="neutral"
-          title={operatorName}
-          subtitle={link.text}
+          title={link.text}
+          subtitle={operatorName}
           trailing={<Icon name="open-outline" size={18} color="onSurfaceMuted" />}
           onPress={() => openLink(link)}
         />

@@ -2,9 +2,10 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { spacing } from '../../lib/theme';
+import type { ServiceDate } from '../../lib/timetable/calendar';
 import type { Timetable } from '../../lib/timetable/timetable';
 import { IslandPill } from '../islands/IslandPill';
-import { AppText, Icon } from '../ui';
+import { AppText, Icon, SampleNotice, ValidityNotice } from '../ui';
 import { NetworkArtwork } from './NetworkArtwork';
 
 /** How far the form card reaches into the hero. */
@@ -13,7 +14,7 @@ export const HERO_OVERLAP = 40;
 const ARTWORK_HEIGHT = 136;
 const TITLE_WIDTH = 162;
 
-export function PlanHero({ timetable }: { timetable: Timetable }) {
+export function PlanHero({ timetable, today }: { timetable: Timetable; today: ServiceDate }) {
   const { t } = useTranslation();
   const { width, fontScale } = useWindowDimensions();
   // Titles grow by at most a quarter.
@@ -37,12 +38,17 @@ export function PlanHero({ timetable }: { timetable: Timetable }) {
           {t('plan.title')}
         </AppText>
       </View>
+      <View style={styles.notices}>
+        <ValidityNotice validity={timetable.island} today={today} />
+        <SampleNotice provenance={timetable.provenance} />
+      </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  hero: { paddingTop: spacing.sm, paddingBottom: HERO_OVERLAP },
+  hero: { paddingTop: spacing.sm, paddingBottom: HERO_OVERLAP + spacing.sm },
+  notices: { gap: spacing.sm, paddingHorizontal: spacing.screenMargin },
   topRow: {
     flexDirection: 'row',
     flexWrap: 'wrap',
@@ -56,7 +62,7 @@ const styles = StyleSheet.create({
     minHeight: ARTWORK_HEIGHT,
     justifyContent: 'flex-end',
     paddingHorizontal: spacing.screenMargin,
-    paddingBottom: spacing.lg,
+    paddingBottom: spacing.md,
   },
   artwork: { position: 'absolute', right: spacing.sm, bottom: spacing.xs, pointerEvents: 'none' },
 });

@@ -6,9 +6,11 @@ import { useReducedMotion } from 'react-native-reanimated';
 import { usePlanForm, type NamedLocation } from '../../lib/plan-form/PlanFormProvider';
 import { useSettings } from '../../lib/settings/useSettings';
 import { spacing } from '../../lib/theme';
+import { isSameLocation } from '../../lib/timetable/locationRef';
 import type { Timetable } from '../../lib/timetable/timetable';
 import { TimetableGate } from '../islands/TimetableGate';
-import { HeroScrollView, ListRow, RowGroup, SampleNotice, SectionLabel, ValidityNotice } from '../ui';
+import { TodayTripCard } from '../saved/TodayTripCard';
+import { HeroScrollView, ListRow, RowGroup, SectionLabel } from '../ui';
 import { LocationOptionList } from './LocationOptionList';
 import { PlanFormCard } from './PlanFormCard';
 import { HERO_OVERLAP, PlanHero } from './PlanHero';
@@ -23,6 +25,10 @@ function PlanContent({ timetable }: { timetable: Timetable }) {
   const { form } = usePlanForm();
   const actions = usePlanActions(timetable);
   const { options } = useLocationOptions('', SUGGESTION_COUNT);
+  const suggestions = options.filter(
+    ({ location }) =>
+      ![form.origin, form.destination].some((field) => field && isSameLocation(field.ref, location.ref)),
+  );
   const scrollViewRef = useRef<ScrollView>(null);
   const isMotionReduced = useReducedMotion();
 
@@ -32,11 +38,10 @@ function PlanContent({ timetable }: { timetable: Timetable }) {
   }
 
   return (
-    <HeroScrollView ref={scrollViewRef} hero={<PlanHero timetable={timetable} />}>
+    <HeroScrollView ref={scrollViewRef} hero={<PlanHero timetable={timetable} today={actions.now.date} />}>
       <View style={styles.content}>
-        <ValidityNotice validity={actions.validity} today={actions.now.date} />
-        <SampleNotice provenance={timetable.provenance} />
         <PlanFormCard actions={actions} />
+        <TodayTripCard />
         <RowGroup>
           <ListRow
             icon="sunny"
@@ -49,7 +54,7 @@ function PlanContent({ timetable }: { timetable: Timetable }) {
         </RowGroup>
         <RecentSearches timetable={timetable} onSelect={actions.repeatSearch} />
         <SectionLabel>{t('plan.suggestions')}</SectionLabel>
-        <LocationOptionList options={options} onSelect={selectSuggestion} />
+        <LocationOptionList options={suggestions} onSelect={selectSuggestion} />
       </View>
     </HeroScrollView>
   );

@@ -27,6 +27,7 @@ import {
   ScreenTitle,
   ValidityNotice,
 } from '../ui';
+import { formatPairTitle } from './formatPairTitle';
 import { ItineraryList } from './ItineraryList';
 import { NoBusState } from './NoBusState';
 import { NoStopNearbyState } from './NoStopNearbyState';
@@ -148,7 +149,7 @@ export function ResultsScreen({ query, isReturn }: ResultsScreenProps) {
     const origin = resolveLocation(originTimetable, query.origin);
     const destination = resolveLocation(destinationTimetable, query.destination);
     if (!origin || !destination) return <NotFoundScreen />;
-    const title = t('common.fromTo', { origin: origin.name, destination: destination.name });
+    const title = formatPairTitle(origin.name, destination.name, t);
     return <Results timetable={originTimetable} title={title} query={query} isReturn={isReturn} />;
   }
 

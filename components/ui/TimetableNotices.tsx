@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useFormatters } from '../../lib/i18n/useFormatters';
@@ -11,7 +12,6 @@ import type { Island, Provenance } from '../../lib/timetable/datasetSchema';
 import { AppText } from './AppText';
 import { EmptyState } from './EmptyState';
 import { Notice } from './Notice';
-import type { ReactNode } from 'react';
 
 /** Belongs on every screen that shows times. Renders nothing for a real timetable. */
 export function SampleNotice({ provenance }: { provenance: Pick<Provenance, 'isSample'> }) {

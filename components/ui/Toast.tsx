@@ -37,7 +37,9 @@ function ToastView({ toast, onDismiss }: { toast: ToastOptions; onDismiss(): voi
       entering={FadeInDown.duration(180)}
       style={[styles.position, { bottom: insets.bottom + BOTTOM_OFFSET }]}
     >
-      <View style={[styles.toast, { backgroundColor: colors.inverseSurface }]}>
+      <View
+        style={[styles.toast, { backgroundColor: colors.inverseSurface, borderColor: colors.background }]}
+      >
         <Icon
           name={isError ? 'alert-circle' : 'checkmark-circle'}
           color={isError ? 'inversePrimary' : 'onInverseSurface'}
@@ -91,6 +93,8 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: 10,
     paddingHorizontal: spacing.lg,
+    // Separates the toast from a hero card behind it.
+    borderWidth: 2,
     borderRadius: radii.button,
     borderCurve: 'continuous',
   },

@@ -67,7 +67,7 @@ export const darkColors: ThemeColors = {
   primaryContainer: '#3A2820',
   onPrimaryContainer: '#F5A77C',
   heroBackground: '#0F3542',
-  heroSurface: '#294C58',
+  heroSurface: '#244753',
   heroAccent: '#F0A070',
   heroSuccess: '#A5E0C2',
   heroIsland: '#27614F',

@@ -2,7 +2,8 @@ import type { Translations } from '../en';
 
 export const dayTrips: Translations['dayTrips'] = {
   title: 'Tagesausflüge',
-  subtitle: 'Mit dem Bus hin und zurück, mit mindestens einer Stunde vor Ort',
+  subtitle: 'Hin und zurück, mindestens eine Stunde vor Ort',
+  subtitleToday: 'Wohin du heute noch hin- und zurückkommst',
   backAnyTime: 'Zurück bis …',
   backBy: 'Zurück bis {{time}}',
   clearBackBy: 'Rückkehrzeit entfernen',
@@ -11,7 +12,6 @@ export const dayTrips: Translations['dayTrips'] = {
     sight: 'Ausflugsziele',
     village: 'Dörfer',
   },
-  fromNow: 'Abfahrt ab jetzt',
   stay: '{{duration}} vor Ort',
   outward: 'Hin um {outward}',
   lastReturn: 'zuletzt zurück um {return}',

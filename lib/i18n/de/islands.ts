@@ -13,7 +13,7 @@ export const islands: Translations['islands'] = {
   downloaded: 'Geladen',
   active: 'Deine Insel',
   download: '{{island}} laden',
-  needsConnection: 'Zum Laden des Fahrplans einmal online gehen',
+  needsConnection: 'Zum Laden online gehen',
   notAvailable: 'Fahrplan noch nicht verfügbar',
   notCovered: 'Noch nicht enthalten',
   notCoveredMessage: 'Carreira hat noch keinen Fahrplan für {{island}}.',

@@ -33,6 +33,7 @@ export const itinerary: Translations['itinerary'] = {
     previousStops: 'Haltestellen vor deiner',
   },
   contact: {
+    title: 'Beim Busbetrieb nachfragen',
     none: 'Für diesen Betrieb kennen wir keinen Kontakt. Frag den Fahrer oder die Touristeninformation.',
     failed: 'Dieses Handy kann {{contact}} nicht öffnen',
   },

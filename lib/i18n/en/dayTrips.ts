@@ -1,6 +1,7 @@
 export const dayTrips = {
   title: 'Day trips',
-  subtitle: 'There and back by bus, with at least an hour to spend',
+  subtitle: 'There and back, with an hour or more to spend',
+  subtitleToday: 'Where you can still go today, and get back',
   backAnyTime: 'Back by…',
   backBy: 'Back by {{time}}',
   clearBackBy: 'Remove the time to be back by',
@@ -9,7 +10,6 @@ export const dayTrips = {
     sight: 'Sights',
     village: 'Villages',
   },
-  fromNow: 'Leaving from now on',
   stay: '{{duration}} there',
   outward: 'Out at {outward}',
   lastReturn: 'last bus back at {return}',

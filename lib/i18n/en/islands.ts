@@ -11,7 +11,7 @@ export const islands = {
   downloaded: 'Downloaded',
   active: 'Your island',
   download: 'Download {{island}}',
-  needsConnection: 'Connect once to download its timetable',
+  needsConnection: 'Connect to download',
   notAvailable: 'Timetable not available yet',
   notCovered: 'Not covered yet',
   notCoveredMessage: 'Carreira has no timetable for {{island}} yet.',

@@ -31,6 +31,7 @@ export const itinerary = {
     previousStops: 'Stops just before yours',
   },
   contact: {
+    title: 'Ask the operator',
     none: 'We have no contact for this operator. Ask the driver or a tourist office.',
     failed: 'This phone can’t open {{contact}}',
   },

@@ -2,7 +2,8 @@ import type { Translations } from '../en';
 
 export const dayTrips: Translations['dayTrips'] = {
   title: 'Passeios de um dia',
-  subtitle: 'Ida e volta de autocarro, com pelo menos uma hora no local',
+  subtitle: 'Ida e volta, com pelo menos uma hora no local',
+  subtitleToday: 'Onde ainda pode ir hoje, e voltar',
   backAnyTime: 'Voltar até…',
   backBy: 'Voltar até às {{time}}',
   clearBackBy: 'Remover a hora de regresso',
@@ -11,7 +12,6 @@ export const dayTrips: Translations['dayTrips'] = {
     sight: 'A visitar',
     village: 'Freguesias',
   },
-  fromNow: 'Com partida a partir de agora',
   stay: '{{duration}} no local',
   outward: 'Ida às {outward}',
   lastReturn: 'último regresso às {return}',

@@ -13,7 +13,7 @@ export const islands: Translations['islands'] = {
   downloaded: 'Transferida',
   active: 'A sua ilha',
   download: 'Transferir {{island}}',
-  needsConnection: 'Ligue-se uma vez para transferir o horário',
+  needsConnection: 'Ligue-se para transferir',
   notAvailable: 'Horário ainda não disponível',
   notCovered: 'Ainda sem cobertura',
   notCoveredMessage: 'A Carreira ainda não tem horários para {{island}}.',

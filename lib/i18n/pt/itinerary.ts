@@ -32,6 +32,7 @@ export const itinerary: Translations['itinerary'] = {
     previousStops: 'Paragens antes da sua',
   },
   contact: {
+    title: 'Contactar o operador',
     none: 'Não temos contacto deste operador. Pergunte ao motorista ou num posto de turismo.',
     failed: 'Este telemóvel não consegue abrir {{contact}}',
   },
