@@ -1,10 +1,9 @@
-import { useLocalSearchParams } from 'expo-router';
-
 import { SavedTripScreen } from '../components/saved/SavedTripScreen';
 import { NotFoundScreen } from '../components/ui';
 import { savedTripLinkSchema } from '../lib/navigation/linkSchemas';
+import { useLinkParams } from '../lib/navigation/useLinkParams';
 
 export default function SavedTripRoute() {
-  const link = savedTripLinkSchema.safeParse(useLocalSearchParams());
-  return link.success ? <SavedTripScreen {...link.data} /> : <NotFoundScreen />;
+  const link = useLinkParams(savedTripLinkSchema);
+  return link ? <SavedTripScreen {...link} /> : <NotFoundScreen />;
 }

@@ -103,6 +103,6 @@ export function AboutScreen() {
 const styles = StyleSheet.create({
   note: { flexDirection: 'row', gap: spacing.md, padding: spacing.lg },
   noteText: { flex: 1, gap: 2 },
-  operatorHeader: { gap: 2, marginHorizontal: spacing.xs },
+  operatorHeader: { gap: 2, marginTop: spacing.xs, marginHorizontal: spacing.xs },
   textCard: { gap: spacing.sm },
 });

@@ -1,9 +1,13 @@
-import { createStopRef, createPlaceRef } from '../../tests/builders/datasetBuilder';
-import { buildSavedPlace, createSavedItemRecords } from '../../tests/builders/savedItemBuilder';
 import type { SavedTrip } from '../../lib/saved-items/savedItemSchemas';
+import { createStopRef, createPlaceRef } from '../../tests/builders/datasetBuilder';
+import {
+  buildPicoTrip,
+  buildSavedPlace,
+  createSavedItemRecords,
+} from '../../tests/builders/savedItemBuilder';
 import type { LaunchOptions } from '../../tests/harness/storedState';
 import { expect, type AppDriver, type Scene, type SceneContext } from '../harness';
-import { buildPicoTrip, dragSavedItem } from '../savedItems';
+import { dragSavedItem } from '../savedSteps';
 
 const TRIP_LABEL = 'Whale museum day';
 
@@ -54,7 +58,6 @@ function createTripScene(
 ): Scene {
   return {
     name: `saved-trip-${name}`,
-    height: 1100,
     async arrange({ app, page, t }) {
       const { trip, ...options } = getOptions(app);
       await app.open({

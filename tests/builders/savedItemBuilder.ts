@@ -5,7 +5,7 @@ import { parseClockTime } from '../../lib/timetable/clockTime';
 import type { Dataset } from '../../lib/timetable/datasetSchema';
 import type { LocationRef } from '../../lib/timetable/locationRef';
 import { createTimetable } from '../../lib/timetable/timetable';
-import { TUESDAY } from './datasetBuilder';
+import { createPlaceRef, TUESDAY } from './datasetBuilder';
 
 const IDENTITY_SOURCE = {
   createUuid: () => '',
@@ -37,6 +37,17 @@ export function buildSavedTrip(
   if (status !== 'ok') throw new Error(`The query of saved trip "${label}" has status "${status}"`);
   const detail = describeItinerary(timetable, query, itineraries[0]);
   return { ...createSavedTrip(IDENTITY_SOURCE, { timetable, query, detail, label }), id: label };
+}
+
+/** On the published Pico dataset; defaults to the 10:00 from Madalena to Lajes do Pico. */
+export function buildPicoTrip(pico: Dataset, options: Partial<SavedTripOptions> = {}) {
+  return buildSavedTrip(pico, {
+    label: 'Whale museum day',
+    origin: createPlaceRef('madalena'),
+    destination: createPlaceRef('lajes-do-pico'),
+    time: '09:30',
+    ...options,
+  });
 }
 
 /** `label` is also the item's id. */
