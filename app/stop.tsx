@@ -1,10 +1,9 @@
-import { useLocalSearchParams } from 'expo-router';
-
 import { StopScreen } from '../components/stop/StopScreen';
 import { NotFoundScreen } from '../components/ui';
 import { stopLinkSchema } from '../lib/navigation/linkSchemas';
+import { useLinkParams } from '../lib/navigation/useLinkParams';
 
 export default function StopRoute() {
-  const link = stopLinkSchema.safeParse(useLocalSearchParams());
-  return link.success ? <StopScreen {...link.data} /> : <NotFoundScreen />;
+  const link = useLinkParams(stopLinkSchema);
+  return link ? <StopScreen {...link} /> : <NotFoundScreen />;
 }

@@ -14,6 +14,7 @@ export interface ServiceDayOptions {
 
 /** Any Monday serves to look up weekday names. */
 const REFERENCE_MONDAY = '2024-01-01';
+const NO_BREAK_SPACE = '\u00a0';
 const MIN_WEEKDAY_RANGE_LENGTH = 3;
 
 function formatList(items: string[], { t }: ServiceDayOptions): string {
@@ -51,7 +52,10 @@ export function formatServiceWeekdays(weekdays: number[], options: ServiceDayOpt
 export function formatServiceNote(note: ServiceNote, today: ServiceDate, options: ServiceDayOptions): string {
   const { t, formatDate } = options;
   const formatDay = (date: ServiceDate) =>
-    formatDate(date, date.slice(0, 4) === today.slice(0, 4) ? 'dayMonth' : 'withYear');
+    formatDate(date, date.slice(0, 4) === today.slice(0, 4) ? 'dayMonth' : 'withYear').replace(
+      / /g,
+      NO_BREAK_SPACE,
+    );
 
   function formatDateRange({ startDate, endDate }: DateRange): string {
     if (startDate === endDate) return formatDay(startDate);

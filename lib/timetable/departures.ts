@@ -2,8 +2,9 @@ import { addServiceDays, isWithinValidity, type ServiceDate } from './calendar';
 import { CALL_PICKUP, getTimeSource } from './callTable';
 import { getDayOffset, MINUTES_PER_DAY, type ScheduledTime } from './clockTime';
 import type { Route } from './datasetSchema';
-import { getPatternCallsByStop, type PatternCall } from './patterns';
+import { getPatternCallsByStop, type Pattern, type PatternCall } from './patterns';
 import { getActiveServiceIds } from './serviceCalendar';
+import { getStopGroup } from './stopGroups';
 import type { Timetable } from './timetable';
 
 /** `minutes` counts from 00:00 of the query's date, and is 1,440 or more for a trip that runs past midnight. */
@@ -15,7 +16,7 @@ export interface Departure extends ScheduledTime {
   headsign: string;
   /** The date whose service the trip belongs to: the query's date or the date before it. */
   serviceDate: ServiceDate;
-  /** True for the last departure of its route and direction on `serviceDate`. */
+  /** True when no later bus of its route and direction on `serviceDate` reaches this trip's last stop. */
   isLast: boolean;
 }
 
@@ -32,6 +33,7 @@ export interface DatedDeparture {
 }
 
 interface Boarding {
+  patternCall: PatternCall;
   tripIndex: number;
   row: number;
 }
@@ -56,9 +58,39 @@ function listBoardings(timetable: Timetable, stopIndexes: readonly number[]): Bo
   return stopIndexes
     .flatMap((stopIndex) => getPatternCallsByStop(timetable)[stopIndex])
     .filter((patternCall) => isDepartureCall(patternCall, stopIndexes))
-    .flatMap(({ pattern, callIndex }) =>
-      pattern.tripIndexes.map((tripIndex) => ({ tripIndex, row: tripOffsets[tripIndex] + callIndex })),
+    .flatMap((patternCall) =>
+      patternCall.pattern.tripIndexes.map((tripIndex) => ({
+        patternCall,
+        tripIndex,
+        row: tripOffsets[tripIndex] + patternCall.callIndex,
+      })),
     );
+}
+
+/** Tests whether a bus boarded at `laterCall` also reaches the last stop of `pattern`. */
+function reachesLastStop(timetable: Timetable, laterCall: PatternCall, pattern: Pattern): boolean {
+  const lastStopGroup = getStopGroup(timetable, pattern.stopIndexes[pattern.stopIndexes.length - 1]);
+  return lastStopGroup.stopIndexes.some((stopIndex) =>
+    laterCall.pattern.stopIndexes.includes(stopIndex, laterCall.callIndex + 1),
+  );
+}
+
+/** `boardings` are in time order and share a service date. */
+function findLastBoardings(timetable: Timetable, boardings: Boarding[]): Set<Boarding> {
+  const lastBoardings = new Set<Boarding>();
+  const laterCallsByDirection = new Map<string, PatternCall[]>();
+  for (const boarding of [...boardings].reverse()) {
+    const { patternCall, tripIndex } = boarding;
+    const { routeId, directionId } = timetable.trips[tripIndex];
+    const key = `${directionId}:${routeId}`;
+    const laterCalls = laterCallsByDirection.get(key) ?? [];
+    if (laterCalls.includes(patternCall)) continue;
+    if (!laterCalls.some((laterCall) => reachesLastStop(timetable, laterCall, patternCall.pattern))) {
+      lastBoardings.add(boarding);
+    }
+    laterCallsByDirection.set(key, [...laterCalls, patternCall]);
+  }
+  return lastBoardings;
 }
 
 function listServiceDateDepartures(
@@ -69,31 +101,23 @@ function listServiceDateDepartures(
 ): Departure[] {
   const { calls, trips, routeById } = timetable;
   const serviceIds = getActiveServiceIds(timetable, serviceDate);
-  const departures = boardings
+  const activeBoardings = boardings
     .filter(({ tripIndex }) => serviceIds.has(trips[tripIndex].serviceId))
-    .map(({ tripIndex, row }): Departure => {
-      const { routeId, directionId, headsign } = trips[tripIndex];
-      return {
-        id: `${serviceDate}:${row}`,
-        minutes: calls.departureMinutes[row] + offsetMinutes,
-        timeSource: getTimeSource(calls, row),
-        route: routeById.get(routeId)!,
-        directionId,
-        headsign,
-        serviceDate,
-        isLast: false,
-      };
-    });
-
-  const lastDepartureByDirection = new Map<string, Departure>();
-  for (const departure of departures) {
-    const key = `${departure.directionId}:${departure.route.id}`;
-    const lastDeparture = lastDepartureByDirection.get(key);
-    if (!lastDeparture || departure.minutes >= lastDeparture.minutes)
-      lastDepartureByDirection.set(key, departure);
-  }
-  lastDepartureByDirection.forEach((departure) => (departure.isLast = true));
-  return departures;
+    .sort((first, second) => calls.departureMinutes[first.row] - calls.departureMinutes[second.row]);
+  const lastBoardings = findLastBoardings(timetable, activeBoardings);
+  return activeBoardings.map((boarding) => {
+    const { routeId, directionId, headsign } = trips[boarding.tripIndex];
+    return {
+      id: `${serviceDate}:${boarding.row}`,
+      minutes: calls.departureMinutes[boarding.row] + offsetMinutes,
+      timeSource: getTimeSource(calls, boarding.row),
+      route: routeById.get(routeId)!,
+      directionId,
+      headsign,
+      serviceDate,
+      isLast: lastBoardings.has(boarding),
+    };
+  });
 }
 
 function listDateDepartures(timetable: Timetable, boardings: Boarding[], date: ServiceDate): Departure[] {

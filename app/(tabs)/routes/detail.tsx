@@ -1,10 +1,9 @@
-import { useLocalSearchParams } from 'expo-router';
-
 import { RouteDetailScreen } from '../../../components/routes/RouteDetailScreen';
 import { NotFoundScreen } from '../../../components/ui';
 import { routeLinkSchema } from '../../../lib/navigation/linkSchemas';
+import { useLinkParams } from '../../../lib/navigation/useLinkParams';
 
 export default function RouteDetailRoute() {
-  const link = routeLinkSchema.safeParse(useLocalSearchParams());
-  return link.success ? <RouteDetailScreen {...link.data} /> : <NotFoundScreen />;
+  const link = useLinkParams(routeLinkSchema);
+  return link ? <RouteDetailScreen {...link} /> : <NotFoundScreen />;
 }

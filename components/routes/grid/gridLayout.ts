@@ -27,6 +27,7 @@ const CHARACTER_WIDTH = 7.6;
 const ROW_PADDING = 8;
 const MAX_NAME_LINE_COUNT = 6;
 const MAX_FONT_SCALE = 2;
+const PARTIAL_COLUMN = 0.6;
 
 function estimateLineCount(name: string, charactersPerLine: number): number {
   let lineCount = 1;
@@ -39,6 +40,15 @@ function estimateLineCount(name: string, charactersPerLine: number): number {
   return Math.min(lineCount, MAX_NAME_LINE_COUNT);
 }
 
+/** Columns that all fit share the spare width. Otherwise part of one more shows, as a cue to scroll. */
+function getColumnWidth(availableWidth: number, minColumnWidth: number, columnCount: number): number {
+  const fittingCount = availableWidth / minColumnWidth;
+  const shownCount =
+    columnCount <= fittingCount ? columnCount : Math.floor(fittingCount - PARTIAL_COLUMN) + PARTIAL_COLUMN;
+  if (shownCount < 1) return minColumnWidth;
+  return Math.min(Math.floor(availableWidth / shownCount), minColumnWidth + MAX_COLUMN_GROWTH);
+}
+
 export function computeGridLayout(grid: RouteGrid, width: number, fontScale: number): GridLayout {
   const { stops, columns } = grid;
   const scale = Math.min(fontScale, MAX_FONT_SCALE);
@@ -47,9 +57,7 @@ export function computeGridLayout(grid: RouteGrid, width: number, fontScale: num
   );
   const minStopColumnWidth = Math.min(RAIL_WIDTH + NAME_WIDTH * scale, width - minColumnWidth);
 
-  // A few columns share the spare width with the stop names.
-  const sharedWidth = Math.floor((width - minStopColumnWidth) / columns.length);
-  const columnWidth = Math.max(minColumnWidth, Math.min(sharedWidth, minColumnWidth + MAX_COLUMN_GROWTH));
+  const columnWidth = getColumnWidth(width - minStopColumnWidth, minColumnWidth, columns.length);
   const stopColumnWidth = Math.max(minStopColumnWidth, width - columnWidth * columns.length);
 
   const charactersPerLine = Math.max(
@@ -68,14 +76,13 @@ export function computeGridLayout(grid: RouteGrid, width: number, fontScale: num
   return { stopColumnWidth, columnWidth, headerHeight, rowOffsets, nameLineCounts, visibleColumnCount };
 }
 
-/** Returns the first column to show: the next trip's, or the one before it when there is room for both. */
+/** Returns the first column to show: the next trip's, as far as the list can scroll. */
 export function getInitialColumnIndex(
   { visibleColumnCount }: GridLayout,
   columnCount: number,
   nextColumnIndex: number | null,
 ): number {
-  const precedingCount = visibleColumnCount >= 3 ? 1 : 0;
-  return Math.max(0, Math.min((nextColumnIndex ?? 0) - precedingCount, columnCount - visibleColumnCount));
+  return Math.max(0, Math.min(nextColumnIndex ?? 0, columnCount - visibleColumnCount));
 }
 
 /** Returns the rows that intersect `top` to `bottom`. `endRowIndex` is exclusive. */

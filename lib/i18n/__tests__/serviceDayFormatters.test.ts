@@ -18,7 +18,7 @@ function formatNote(note: Partial<ServiceNote>, options = createOptions('en')): 
     excludedRanges: [],
     additionalDates: [],
   };
-  return formatServiceNote({ ...emptyNote, ...note }, '2027-01-12', options);
+  return formatServiceNote({ ...emptyNote, ...note }, '2027-01-12', options).replace(/\u00a0/g, ' ');
 }
 
 describe('formatServiceNote', () => {

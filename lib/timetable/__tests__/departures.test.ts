@@ -69,6 +69,18 @@ describe('listDepartures', () => {
     expect(departures.map(({ isLast }) => isLast)).toEqual([false, true, true]);
   });
 
+  it('also marks the last departure that goes beyond a later short trip', () => {
+    const timetable = buildTimetable({
+      trips: [
+        { calls: ['A 08:00', 'B 08:10'] },
+        { calls: ['A 17:00', 'B 17:10', 'C 17:20'] },
+        { calls: ['A 19:00', 'B 19:10'] },
+      ],
+    });
+    const departures = listDepartures(timetable, createQuery(timetable, 'A', TUESDAY));
+    expect(departures.map(({ isLast }) => isLast)).toEqual([false, true, true]);
+  });
+
   it('runs only the Sunday trips on a Tuesday holiday', () => {
     const timetable = buildTimetable({
       services: [
