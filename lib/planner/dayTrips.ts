@@ -23,7 +23,7 @@ import {
 import type { Path, PathContext } from './pathSelection';
 import { searchPaths } from './rangeSearch';
 import { compareLatestDepartures } from './ranking';
-import { MAX_MINUTES, MIN_MINUTES } from './raptor';
+import { MAX_MINUTES } from './raptor';
 import type { DayTrip, DayTripItineraries, DayTripQuery } from './types';
 
 export const MIN_STAY_MINUTES = 60;
@@ -97,7 +97,7 @@ export function findDayTrips(timetable: Timetable, query: DayTripQuery): DayTrip
     startMinutes + MIN_STAY_MINUTES,
     endMinutes,
   );
-  const sharedContext = { network, minArrivalMinutes: MIN_MINUTES, transfersByPatterns: new Map() };
+  const sharedContext = { network, transfersByPatterns: new Map() };
 
   function readDayTrip(ref: LocationRef): DayTripItineraries | null {
     const destination = createEndpoint(timetable, requireLocation(timetable, ref));

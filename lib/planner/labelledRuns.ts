@@ -2,7 +2,7 @@ import { CALL_DROP_OFF } from '../timetable/callTable';
 import { hasShorterWalkToRun } from './endpointCalls';
 import { getRunAtRow, type Network, type Run } from './network';
 import type { PathContext } from './pathSelection';
-import { MIN_TRANSFER_MINUTES, NO_ROW, type RaptorState, type Round } from './raptor';
+import { MIN_TRANSFER_MINUTES, type RaptorState, type Round } from './raptor';
 
 // Reads runs back out of RAPTOR's labels, going forward from the origin.
 
@@ -20,12 +20,13 @@ export function listLatestFirstBuses(context: PathContext, round: Round, endMinu
   const { latestRows } = round;
   let firstBuses: FirstBus[] = [];
   let latestMinutes = round.departureBound + 1;
-  for (let index = 0; index < boardingCalls.all.length; index++) {
-    const boardingCall = boardingCalls.all[index];
+  const { departureMinutes: rowMinutes, firstRows, callCounts } = network;
+  const calls = boardingCalls.all;
+  for (let index = calls.length - 1; index >= 0; index--) {
+    const boardingCall = calls[index];
     const { call } = boardingCall;
-    if (latestRows[call] === NO_ROW) continue;
-    for (let row = latestRows[call]; row >= network.firstRows[call]; row -= network.callCounts[call]) {
-      const departureMinutes = network.departureMinutes[row] - boardingCall.link.walkMinutes;
+    for (let row = latestRows[call]; row >= 0 && row >= firstRows[call]; row -= callCounts[call]) {
+      const departureMinutes = rowMinutes[row] - boardingCall.link.walkMinutes;
       if (departureMinutes < latestMinutes) break;
       if (departureMinutes >= endMinutes) continue;
       if (hasShorterWalkToRun(network, boardingCalls, boardingCall, row, minDepartureMinutes)) continue;

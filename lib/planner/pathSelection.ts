@@ -24,9 +24,8 @@ export interface PathContext {
   network: Network;
   boardingCalls: EndpointCalls;
   alightingCalls: EndpointCalls;
-  /** A path outside these two limits does not exist, so it is not a duplicate of another either. */
+  /** A path that leaves earlier cannot be taken, so it does not make another one a duplicate. */
   minDepartureMinutes: number;
-  minArrivalMinutes: number;
   /** Filled on demand, keyed by a pair of patterns. */
   transfersByPatterns: Map<number, Transfer[]>;
 }
@@ -173,8 +172,8 @@ export function selectPath(context: PathContext, runs: Run[]): Path | null {
   for (const { call, link } of context.alightingCalls.byPattern.get(lastRun.firstCall) ?? []) {
     const callIndex = call - lastRun.firstCall;
     const boarding = boardings[callIndex];
+    if (!boarding) continue;
     const arrivalMinutes = context.network.arrivalMinutes[lastRun.firstRow + callIndex] + link.walkMinutes;
-    if (!boarding || arrivalMinutes < context.minArrivalMinutes) continue;
     const { originLink, departureMinutes } = boarding;
     const walkMeters = boarding.walkMeters + link.walkMeters;
     const order = best

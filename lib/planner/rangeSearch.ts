@@ -9,7 +9,7 @@ import { selectPath, type Path, type PathContext } from './pathSelection';
 import { addArrival, createRaptorState, MAX_MINUTES, MIN_MINUTES, type RaptorState } from './raptor';
 
 export interface SearchOptions {
-  /** These two limits apply before duplicates are removed. See `PathContext`. */
+  /** Applies before duplicates are removed. See `PathContext`. */
   minDepartureMinutes: number;
   minArrivalMinutes?: number;
   maxArrivalMinutes?: number;
@@ -87,7 +87,6 @@ export function searchPaths(
     boardingCalls: listBoardingCalls(network, origin),
     alightingCalls: listAlightingCalls(network, destination),
     minDepartureMinutes,
-    minArrivalMinutes,
     transfersByPatterns: new Map(),
   };
   const state = createRaptorState(network, windowStartMinutes - 1);

@@ -158,23 +158,36 @@ function relaxFootpaths(state: RaptorState, round: Round, departureBound: number
 function scanPatterns(state: RaptorState, previousRound: Round, round: Round): void {
   const { network, improvedArrivals } = state;
   const { dropOffCalls, callCounts, firstRows, lastRows, arrivalMinutes } = network;
+  const { latestArrivals, latestArrivalNextBusRows } = previousRound;
   const { latestRows } = round;
+  const { stopIndexes: queuedStopIndexes, isQueued } = improvedArrivals;
 
-  while (improvedArrivals.size > 0) {
-    const stopIndex = improvedArrivals.stopIndexes[--improvedArrivals.size];
-    improvedArrivals.isQueued[stopIndex] = 0;
-    const minutes = previousRound.latestArrivals[stopIndex];
+  for (let queueIndex = improvedArrivals.size - 1; queueIndex >= 0; queueIndex--) {
+    const stopIndex = queuedStopIndexes[queueIndex];
+    isQueued[stopIndex] = 0;
+    const minutes = latestArrivals[stopIndex];
     const calls = dropOffCalls[stopIndex];
+    let nextArrivalMinutes = MAX_MINUTES;
     for (let index = calls.length - 1; index >= 0; index--) {
       const call = calls[index];
       const labelRow = latestRows[call - 1];
-      if (labelRow === MAX_ROW) continue;
-      const nextRow = labelRow === NO_ROW ? firstRows[call] : labelRow + 1 + callCounts[call];
-      if (nextRow > lastRows[call] || arrivalMinutes[nextRow] > minutes) continue;
-      const nextBusRow = previousRound.latestArrivalNextBusRows[stopIndex];
-      scanRun(state, round, call, findLatestRow(network, call, minutes), nextBusRow);
+      const lastRow = lastRows[call];
+      if (labelRow + 1 >= lastRow) continue;
+      const stride = callCounts[call];
+      let row = labelRow === NO_ROW ? firstRows[call] : labelRow + 1 + stride;
+      if (arrivalMinutes[row] <= minutes) {
+        if (labelRow === NO_ROW) row = findLatestRow(network, call, minutes);
+        while (row < lastRow && arrivalMinutes[row + stride] <= minutes) row += stride;
+        scanRun(state, round, call, row, latestArrivalNextBusRows[stopIndex]);
+        if (row === lastRow) continue;
+        row += stride;
+      }
+      if (arrivalMinutes[row] < nextArrivalMinutes) nextArrivalMinutes = arrivalMinutes[row];
     }
+    // No other bus arrives before `nextArrivalMinutes`, so a smaller improvement need not queue the stop again.
+    latestArrivals[stopIndex] = nextArrivalMinutes - 1;
   }
+  improvedArrivals.size = 0;
 }
 
 /** Updates the labels for a last bus that is left at `call` and `row`. */
