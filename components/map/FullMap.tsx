@@ -1,3 +1,4 @@
+import { Stack } from 'expo-router';
 import { useEffect, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -5,7 +6,7 @@ import { GestureDetector } from 'react-native-gesture-handler';
 
 import { useAppStores } from '../../lib/app-state/appStores';
 import { fitCamera, getBoxCentre } from '../../lib/map/camera';
-import { findGroupStop, type MapContent } from '../../lib/map/mapContent';
+import { findGroupStop, getContentDate, type MapContent } from '../../lib/map/mapContent';
 import { buildMapScene } from '../../lib/map/mapScene';
 import { findStopIdAt } from '../../lib/map/markerLayout';
 import { projectCoordinates } from '../../lib/map/projection';
@@ -29,7 +30,8 @@ export function FullMap({ timetable, content }: { timetable: Timetable; content:
   const { offlineMapStore } = useAppStores();
   const { island } = timetable;
   const scene = useMemo(() => buildMapScene(timetable, content), [content, timetable]);
-  const [selectedStopId, setSelectedStopId] = useState(content.subject === 'stop' ? content.stop.id : null);
+  const subjectStop = content.subject === 'stop' ? content.stop : null;
+  const [selectedStopId, setSelectedStopId] = useState(subjectStop?.id ?? null);
   const selectedStop = selectedStopId === null ? null : findGroupStop(timetable, selectedStopId);
   const [sheetHeight, setSheetHeight] = useState(ESTIMATED_SHEET_HEIGHT);
 
@@ -55,9 +57,9 @@ export function FullMap({ timetable, content }: { timetable: Timetable; content:
 
   // The sheet's height changes with its content, and must not come to cover what the user is looking at.
   useEffect(() => {
+    if (!selectedStop || selectedStop === subjectStop) refit(fittedCamera);
     if (selectedStop) reveal(projectCoordinates(selectedStop), fitArea);
-    else refit(fittedCamera);
-  }, [fitArea, fittedCamera, refit, reveal, selectedStop]);
+  }, [fitArea, fittedCamera, refit, reveal, selectedStop, subjectStop]);
 
   useEffect(() => {
     void offlineMapStore.refreshStatus(island.id);
@@ -74,6 +76,8 @@ export function FullMap({ timetable, content }: { timetable: Timetable; content:
 
   return (
     <View style={[styles.fill, { backgroundColor: colors.mapSea }]}>
+      {/* From iOS 26 a swipe anywhere goes back by default, which would take over a pan to the right. */}
+      <Stack.Screen options={{ fullScreenGestureEnabled: false }} />
       <GestureDetector gesture={gesture}>
         <View
           accessible
@@ -96,7 +100,7 @@ export function FullMap({ timetable, content }: { timetable: Timetable; content:
         onZoom={(zoomDelta) => zoomBy(getBoxCentre(fitArea), zoomDelta)}
       />
       {selectedStop ? (
-        <StopSheet {...sheetProps} stop={selectedStop} />
+        <StopSheet {...sheetProps} stop={selectedStop} date={getContentDate(content)} />
       ) : (
         <OverviewSheet {...sheetProps} content={content} />
       )}

@@ -3,7 +3,7 @@ import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';
 
-import { listStopEntries, type MapContent } from '../../lib/map/mapContent';
+import { getContentDate, listStopEntries, type MapContent } from '../../lib/map/mapContent';
 import { createStopLink } from '../../lib/navigation/links';
 import { spacing } from '../../lib/theme';
 import type { Timetable } from '../../lib/timetable/timetable';
@@ -19,8 +19,8 @@ export function LockedMap({ timetable, content }: { timetable: Timetable; conten
   const title = useMapTitle(timetable, content);
   const entries = useMemo(() => listStopEntries(timetable, content), [content, timetable]);
   const islandId = timetable.island.id;
-  const date = content.subject === 'itinerary' ? content.date : undefined;
-  const openStop = (stopId: string) => router.push(createStopLink(islandId, stopId, date));
+
+  const openStop = (stopId: string) => router.push(createStopLink(islandId, stopId, getContentDate(content)));
   return (
     <Screen hasBackButton>
       <FlatList

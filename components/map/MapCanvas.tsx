@@ -18,7 +18,8 @@ import type { RouteLine } from '../../lib/map/mapNetwork';
 import type { MapScene } from '../../lib/map/mapScene';
 import { getScale } from '../../lib/map/projection';
 import type { Polyline } from '../../lib/map/routeGeometry';
-import { getRouteLineColor, useTheme, type ThemeColors } from '../../lib/theme';
+import { useTheme, type ThemeColors } from '../../lib/theme';
+import { getMapLineColor } from './mapLineColor';
 
 // Widths are in screen points.
 const SHORE_WIDTH = 18;
@@ -44,7 +45,7 @@ function buildPath(polylines: readonly Polyline[]): SkPath {
 function buildLinePaths(lines: readonly RouteLine[], colors: ThemeColors): ColoredPath[] {
   return lines.map(({ route, polylines }) => ({
     path: buildPath(polylines),
-    color: getRouteLineColor(route.color, colors),
+    color: getMapLineColor(route.color, colors),
   }));
 }
 

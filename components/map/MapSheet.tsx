@@ -108,6 +108,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.md,
     paddingHorizontal: spacing.screenMargin,
+    paddingBottom: spacing.xs,
   },
   title: { flex: 1 },
 });

@@ -7,6 +7,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { listStopEntries, type MapContent } from '../../lib/map/mapContent';
 import { createStopLink } from '../../lib/navigation/links';
 import { spacing } from '../../lib/theme';
+import type { ServiceDate } from '../../lib/timetable/calendar';
 import type { Stop } from '../../lib/timetable/datasetSchema';
 import type { Timetable } from '../../lib/timetable/timetable';
 import { NextDepartures } from '../stop/NextDepartures';
@@ -73,9 +74,10 @@ export const OverviewSheet = memo(function OverviewSheet({
 export const StopSheet = memo(function StopSheet({
   timetable,
   stop,
+  date,
   onSelectStop,
   onHeightChange,
-}: SheetProps & { stop: Stop }) {
+}: SheetProps & { stop: Stop; date: ServiceDate | undefined }) {
   const { t } = useTranslation();
   const router = useRouter();
   return (
@@ -96,7 +98,7 @@ export const StopSheet = memo(function StopSheet({
             variant="tonal"
             isCompact
             label={t('map.allDepartures')}
-            onPress={() => router.push(createStopLink(timetable.island.id, stop.id))}
+            onPress={() => router.push(createStopLink(timetable.island.id, stop.id, date))}
             style={styles.departuresButton}
           />
           <ShareCoordinatesButton location={stop} background="surfaceInset" />

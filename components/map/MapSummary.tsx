@@ -38,7 +38,12 @@ function ItinerarySummary({ detail: { legs } }: { detail: ItineraryDetail }) {
       {routes.map((route, index) => (
         <RouteBadge key={index} route={route} />
       ))}
-      <TimeRange departure={departure} arrival={arrival} variant="subheading" style={styles.text} />
+      <TimeRange
+        departure={departure}
+        arrival={arrival}
+        variant={routes.length > 1 ? 'body' : 'subheading'}
+        style={styles.text}
+      />
       <AppText variant="smallStrong" aria-label={formatSpokenDuration(durationMinutes)}>
         {formatDuration(durationMinutes)}
       </AppText>

@@ -10,12 +10,14 @@ import {
 import { toScreenPoint, type Camera, type Size } from '../../lib/map/camera';
 import type { PlacedMarker } from '../../lib/map/markerLayout';
 import type { Point } from '../../lib/map/projection';
-import { getRouteLineColor, type ThemeColors } from '../../lib/theme';
+import type { ThemeColors } from '../../lib/theme';
+import { getMapLineColor } from './mapLineColor';
 
 const HALO_WIDTH = 3.5;
 const CASING_WIDTH = 1.5;
 const SELECTION_HALO_RADIUS = 22;
-const SELECTION_HALO_OPACITY = '38';
+/** Appended to a #RRGGBB colour. */
+const SELECTION_HALO_ALPHA = '38';
 /** The baseline, as a fraction of a label's height. */
 const BASELINE_FRACTION = 0.78;
 
@@ -56,13 +58,15 @@ export function createMarkerStyler(colors: ThemeColors, hasHighlight: boolean): 
     return paintByColor.get(color)!;
   }
 
+  const selectionPaint = getPaint(colors.primary + SELECTION_HALO_ALPHA);
+
   function getRingColor({ marker: { kind, route }, isSelected }: PlacedMarker): string {
     if (isSelected) return colors.primary;
     if (kind === 'network' && hasHighlight) return colors.mapMinorStop;
-    if (kind === 'transfer' || !route) return colors.onSurface;
-    if (!lineColorByRouteColor.has(route.color))
-      lineColorByRouteColor.set(route.color, getRouteLineColor(route.color, colors));
-    return lineColorByRouteColor.get(route.color)!;
+    if (kind === 'transfer' || kind === 'town' || !route) return colors.onSurface;
+    const lineColor = lineColorByRouteColor.get(route.color) ?? getMapLineColor(route.color, colors);
+    lineColorByRouteColor.set(route.color, lineColor);
+    return lineColor;
   }
 
   function listDiscs(placed: PlacedMarker): MarkerDrawing['discs'] {
@@ -73,23 +77,19 @@ export function createMarkerStyler(colors: ThemeColors, hasHighlight: boolean): 
       { radius: radius * 0.58, paint: getPaint(colors.surface) },
     ];
     if (isProminent) discs.unshift({ radius: radius + CASING_WIDTH, paint: getPaint(colors.surface) });
-    if (isSelected)
-      discs.unshift({
-        radius: SELECTION_HALO_RADIUS,
-        paint: getPaint(colors.primary + SELECTION_HALO_OPACITY),
-      });
+    if (isSelected) discs.unshift({ radius: SELECTION_HALO_RADIUS, paint: selectionPaint });
     if (marker.kind === 'end') discs.push({ radius: radius * 0.34, paint: ringPaint });
     return discs;
   }
 
   function getLabel(
-    { marker, labelBox, isProminent }: PlacedMarker,
+    { marker, labelText, labelBox, isProminent }: PlacedMarker,
     fonts: LabelFonts,
   ): MarkerDrawing['label'] {
     if (!labelBox) return null;
     const isReceding = hasHighlight && marker.kind === 'network' && !isProminent;
     return {
-      text: marker.name,
+      text: labelText,
       offset: { x: labelBox.left, y: labelBox.top + (labelBox.bottom - labelBox.top) * BASELINE_FRACTION },
       font: isProminent ? fonts.prominent : fonts.regular,
       paint: getPaint(isReceding ? colors.onSurfaceMuted : colors.onSurface),

@@ -21,9 +21,9 @@ export function useMapLayout(sheetHeight: number) {
     const bottom = height - sheetHeight - ATTRIBUTION_HEIGHT;
     const labelArea: Box = { left: spacing.xs, top: topInset, right: width - spacing.xs, bottom };
     const fitArea: Box = {
-      left: spacing.xxl,
+      left: spacing.xl,
       top: controlsTop + MIN_TOUCH_TARGET + spacing.xl,
-      right: width - spacing.xxl,
+      right: width - spacing.xl,
       bottom: bottom - spacing.lg,
     };
     const controlBoxes: Box[] = [

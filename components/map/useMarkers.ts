@@ -21,7 +21,12 @@ function useLabelFonts(): LabelFonts | null {
   const fontScale = Math.min(MAX_FONT_SCALE, useWindowDimensions().fontScale);
   const regular = useFont(Inter_600SemiBold, REGULAR_FONT_SIZE * fontScale);
   const prominent = useFont(Inter_600SemiBold, PROMINENT_FONT_SIZE * fontScale);
-  return useMemo(() => regular && prominent && { regular, prominent }, [regular, prominent]);
+  return useMemo(() => {
+    if (!regular || !prominent) return null;
+    // Hinted advances are whole points, which spaces small letters unevenly on a dense screen.
+    for (const font of [regular, prominent]) font.setLinearMetrics(true);
+    return { regular, prominent };
+  }, [regular, prominent]);
 }
 
 function measureText(text: string, font: SkFont): Size {

@@ -4,7 +4,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useIsBillingAvailable } from '../../lib/billing/useIsBillingAvailable';
 import { findIsland } from '../../lib/islands';
 import { radii, spacing, useTheme } from '../../lib/theme';
-import { AppText, Button, Card, Icon, IconCircle, IslandSilhouette } from '../ui';
+import { AppText, Button, Card, Icon, IslandSilhouette } from '../ui';
 import { usePassActions } from './usePassActions';
 
 const BENEFITS = [
@@ -35,15 +35,12 @@ function UnavailableMessage() {
   const { colors } = useTheme();
   return (
     <View accessible aria-live="polite" style={[styles.unavailable, { borderColor: colors.heroSurface }]}>
-      <IconCircle name="bag-remove-outline" tone="hero" />
-      <View style={styles.fill}>
-        <AppText variant="smallStrong" color="onHero">
-          {t('pass.unavailable')}
-        </AppText>
-        <AppText variant="caption" color="onHeroMuted">
-          {t('pass.unavailableNote')}
-        </AppText>
-      </View>
+      <AppText variant="smallStrong" color="onHero" isCentered>
+        {t('pass.unavailable')}
+      </AppText>
+      <AppText variant="caption" color="onHeroMuted" isCentered>
+        {t('pass.unavailableNote')}
+      </AppText>
     </View>
   );
 }
@@ -107,9 +104,7 @@ const styles = StyleSheet.create({
   illustration: { ...ILLUSTRATION_SIZE, alignItems: 'center', paddingTop: spacing.xs },
   benefits: { gap: spacing.sm, marginTop: spacing.xs, marginBottom: spacing.sm },
   unavailable: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.md,
+    gap: 2,
     padding: spacing.md,
     borderWidth: 1,
     borderRadius: radii.button,

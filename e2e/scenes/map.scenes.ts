@@ -1,7 +1,7 @@
 import { getItineraryMapUrl } from '../../tests/harness/mapLinks';
 import type { LaunchOptions } from '../../tests/harness/storedState';
 import { expect, type Scene, type SceneContext } from '../harness';
-import { runUntilTilesLoad } from '../mapHelpers';
+import { DOWNLOAD_TIMEOUT, runUntilTilesLoad, serveSolidTiles } from '../mapHelpers';
 
 const PICO_MAP_URL = '/map?subject=island&islandId=pico';
 const WITH_PASS = { passOwned: true };
@@ -32,8 +32,7 @@ export const scenes: Scene[] = [
     name: 'map-town',
     arrange: (context) =>
       openFullMap(context, {
-        islands: ['faial'],
-        url: '/map?subject=stop&islandId=faial&stopId=avenida-marina',
+        url: '/map?subject=stop&islandId=pico&stopId=madalena',
       }),
   },
   {
@@ -64,6 +63,30 @@ export const scenes: Scene[] = [
   {
     name: 'map-no-tiles',
     arrange: (context) => openFullMap(context, { url: PICO_MAP_URL, isOnline: false }),
+  },
+  {
+    name: 'map-saving',
+    async arrange(context) {
+      const { page, t } = context;
+      await openFullMap(context, { url: PICO_MAP_URL });
+      await serveSolidTiles(page, { stallAfterCount: 380 });
+      await page.getByRole('button', { name: t('map.offline.save') }).click();
+      await expect(page.getByRole('progressbar')).toHaveAttribute('aria-valuenow', /^4\d$/, DOWNLOAD_TIMEOUT);
+    },
+  },
+  {
+    name: 'map-storage',
+    height: 1100,
+    async arrange(context) {
+      const { app, page, t } = context;
+      await serveSolidTiles(page);
+      await app.open({ islands: ['graciosa', 'pico'], settings: WITH_PASS, url: '/more' });
+      await page
+        .getByRole('button', { name: t('map.offline.save') })
+        .last()
+        .click();
+      await expect(page.getByText(t('map.storage.complete', { size: '' }))).toBeVisible(DOWNLOAD_TIMEOUT);
+    },
   },
   {
     name: 'map-locked-itinerary',

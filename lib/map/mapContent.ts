@@ -16,7 +16,8 @@ const NEAREST_STOP_COUNT = 10;
 /** What a map link asks for, resolved against a timetable. Both the free list and the full map show it. */
 export type MapContent =
   | { subject: 'island' }
-  | { subject: 'route'; route: Route; /** In the order of the first direction. */ stops: Stop[] }
+  // `stops` are in the order of the route's first direction.
+  | { subject: 'route'; route: Route; stops: Stop[] }
   | { subject: 'stop'; stop: Stop }
   | { subject: 'itinerary'; detail: ItineraryDetail; date: ServiceDate };
 
@@ -49,6 +50,11 @@ export function resolveMapContent(timetable: Timetable, link: NetworkSubject): M
   if (!summary) return null;
   const { stops } = buildGridRows(timetable, summary.directions[0].tripIndexes);
   return { subject: 'route', route: summary.route, stops };
+}
+
+/** Returns the date for a link to a stop: an itinerary's own, and otherwise none, which means today. */
+export function getContentDate(content: MapContent): ServiceDate | undefined {
+  return content.subject === 'itinerary' ? content.date : undefined;
 }
 
 /** Five decimals locate a stop to a metre. Map apps accept this form in any language. */

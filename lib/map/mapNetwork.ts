@@ -1,8 +1,8 @@
-import type { PlaceKind, Route } from '../timetable/datasetSchema';
+import type { Place, PlaceKind, Route, Stop } from '../timetable/datasetSchema';
 import { getPatterns } from '../timetable/patterns';
-import { listStopGroups } from '../timetable/stopGroups';
+import { getStopGroup, listStopGroups } from '../timetable/stopGroups';
 import { defineLazyIndex, type Timetable } from '../timetable/timetable';
-import { projectCoordinates, type Point } from './projection';
+import { getDistance, projectCoordinates, type Point } from './projection';
 import { buildRoutePolylines, projectShape, type Polyline } from './routeGeometry';
 import { computeMinZooms, getScatteredPriority } from './stopThinning';
 
@@ -15,6 +15,8 @@ export interface RouteLine {
 export interface NetworkStop extends Point {
   stopId: string;
   name: string;
+  /** Set at the stop nearest to the centre of a town. */
+  townName: string | null;
   routeIds: string[];
   minZoom: number;
 }
@@ -26,7 +28,7 @@ export interface MapNetwork {
 }
 
 const TERMINUS_PRIORITY = 3;
-/** Given to the first stop that a place lists. */
+/** Given to the stop nearest to the centre of a place. */
 const PLACE_PRIORITIES: Partial<Record<PlaceKind, number>> = { town: 40, airport: 20, port: 6, village: 4 };
 
 /** Returns the stop indexes of each route's patterns, longest first. */
@@ -40,6 +42,18 @@ function groupPatternsByRoute(timetable: Timetable): Map<string, Int32Array[]> {
   return patternsByRouteId;
 }
 
+/** `place` must list a stop. */
+function findCentralStopIndex(timetable: Timetable, place: Place, stopPoints: Point[]): number {
+  const centre = projectCoordinates(place);
+  return place.stopIds
+    .map((stopId) => timetable.stopIndexById.get(stopId)!)
+    .reduce((nearest, stopIndex) =>
+      getDistance(centre, stopPoints[stopIndex]) < getDistance(centre, stopPoints[nearest])
+        ? stopIndex
+        : nearest,
+    );
+}
+
 function buildNetworkStops(
   timetable: Timetable,
   stopPoints: Point[],
@@ -48,9 +62,13 @@ function buildNetworkStops(
   const stopPriorities = timetable.stops.map(({ isTerminus }): number =>
     isTerminus ? TERMINUS_PRIORITY : 0,
   );
-  for (const { kind, stopIds } of timetable.places) {
-    if (stopIds.length > 0)
-      stopPriorities[timetable.stopIndexById.get(stopIds[0])!] += PLACE_PRIORITIES[kind] ?? 0;
+  const townNameByGroup = new Map<Stop, string>();
+  for (const place of timetable.places) {
+    const priority = PLACE_PRIORITIES[place.kind];
+    if (priority === undefined || place.stopIds.length === 0) continue;
+    const stopIndex = findCentralStopIndex(timetable, place, stopPoints);
+    stopPriorities[stopIndex] += priority;
+    if (place.kind === 'town') townNameByGroup.set(getStopGroup(timetable, stopIndex).stop, place.name);
   }
 
   const rankedGroups = listStopGroups(timetable).map(({ stop, stopIndexes }, groupIndex) => {
@@ -68,7 +86,16 @@ function buildNetworkStops(
 
   const minZooms = computeMinZooms(rankedGroups.map(({ point }) => point));
   return rankedGroups.map(({ stop, point, routeIds }, rank) => {
-    return { x: point.x, y: point.y, stopId: stop.id, name: stop.name, routeIds, minZoom: minZooms[rank] };
+    const townName = townNameByGroup.get(stop) ?? null;
+    return {
+      x: point.x,
+      y: point.y,
+      stopId: stop.id,
+      name: stop.name,
+      townName,
+      routeIds,
+      minZoom: minZooms[rank],
+    };
   });
 }
 

@@ -4,17 +4,22 @@ import type { Route, Stop } from '../timetable/datasetSchema';
 import type { Timetable } from '../timetable/timetable';
 import { findGroupStop, type MapContent } from './mapContent';
 import { getMapNetwork, type NetworkStop, type RouteLine } from './mapNetwork';
-import { getBoundingBox, projectCoordinates, type Box, type Point } from './projection';
+import { getBoundingBox, getDistance, projectCoordinates, type Box, type Point } from './projection';
 import { projectShape, traceStops, type Polyline } from './routeGeometry';
 import { computeMinZooms, getScatteredPriority } from './stopThinning';
 
-/** `call` is a stop of the highlighted route or itinerary, and `network` is any other stop. */
-export type MarkerKind = 'start' | 'end' | 'transfer' | 'call' | 'network';
+/**
+ * `call` is a stop of the highlighted route or itinerary, and `network` is any other stop. While nothing is
+ * highlighted, the central stop of a town is a `town`.
+ */
+export type MarkerKind = 'start' | 'end' | 'transfer' | 'call' | 'town' | 'network';
 
 export interface Marker extends Point {
   /** The id that stands for the stop's group. Null at a place that is reached on foot. */
   stopId: string | null;
   name: string;
+  /** Replaces `name` on the map until the zoom is high enough to tell a town's stops apart. */
+  townName?: string;
   kind: MarkerKind;
   /** The route whose colour the marker takes. Null for a neutral marker. */
   route: Pick<Route, 'color'> | null;
@@ -34,6 +39,8 @@ export interface MapScene {
   /** The island and all of its stops. */
   contentBox: Box;
 }
+
+const NEIGHBOUR_COUNT = 2;
 
 type UnthinnedMarker = Omit<Marker, 'minZoom'>;
 
@@ -108,18 +115,24 @@ function thinMarkers(markers: UnthinnedMarker[]): Marker[] {
   return orderedMarkers.map((marker, index) => ({ ...marker, minZoom: minZooms[index] }));
 }
 
-function createNetworkMarker(
-  timetable: Timetable,
-  { x, y, stopId, name, routeIds, minZoom }: NetworkStop,
-): Marker {
+function createNetworkMarker(timetable: Timetable, stop: NetworkStop, hasHighlight: boolean): Marker {
+  const { x, y, stopId, name, townName, routeIds, minZoom } = stop;
   const route = routeIds.length === 1 ? timetable.routeById.get(routeIds[0])! : null;
-  return { x, y, stopId, name, kind: 'network', route, minZoom };
+  const kind = townName !== null && !hasHighlight ? 'town' : 'network';
+  return { x, y, stopId, name, townName: townName ?? undefined, kind, route, minZoom };
 }
 
 function getHighlight(timetable: Timetable, content: MapContent): Highlight {
   if (content.subject === 'route') return highlightRoute(timetable, content.route, content.stops);
   if (content.subject === 'itinerary') return highlightItinerary(timetable, content.detail);
   return { lines: [], walks: [], markers: [] };
+}
+
+/** Returns two corners of the square about `centre` that reaches its `NEIGHBOUR_COUNT` nearest `stops`. */
+function listSurroundingCorners(centre: Point, stops: readonly Point[]): Point[] {
+  const distances = stops.map((stop) => getDistance(centre, stop)).sort((first, second) => first - second);
+  const reach = distances[Math.min(NEIGHBOUR_COUNT, distances.length - 1)];
+  return [-reach, reach].map((offset) => ({ x: centre.x + offset, y: centre.y + offset }));
 }
 
 export function buildMapScene(timetable: Timetable, content: MapContent): MapScene {
@@ -131,10 +144,10 @@ export function buildMapScene(timetable: Timetable, content: MapContent): MapSce
   const highlightedStopIds = new Set(highlight.markers.map(({ stopId }) => stopId));
   const networkMarkers = network.stops
     .filter(({ stopId }) => !highlightedStopIds.has(stopId))
-    .map((stop) => createNetworkMarker(timetable, stop));
+    .map((stop) => createNetworkMarker(timetable, stop, highlight.markers.length > 0));
   const focusPoints =
     content.subject === 'stop'
-      ? [projectCoordinates(content.stop)]
+      ? listSurroundingCorners(projectCoordinates(content.stop), network.stops)
       : [...highlight.markers, ...highlight.lines.flatMap(({ polylines }) => polylines.flat())];
 
   return {

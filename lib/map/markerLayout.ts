@@ -5,14 +5,24 @@ import { expandBox, getDistance, isInsideBox, type Box, type Point } from './pro
 
 // Sizes in this file are in screen points.
 
-const MARKER_RADII: Record<MarkerKind, number> = { start: 9, end: 9, transfer: 7.5, call: 4.75, network: 4 };
+const MARKER_RADII: Record<MarkerKind, number> = {
+  start: 9,
+  end: 9,
+  transfer: 7.5,
+  call: 4.75,
+  town: 6,
+  network: 4,
+};
 const SELECTED_RADIUS = 10;
 /** Half of the minimum touch target. */
 const HIT_RADIUS = 22;
 /** Markers this far outside the view are drawn too, so that a pan finds them in place. */
 const VIEW_MARGIN = 160;
 const LABEL_GAP = 4;
-const LABEL_PADDING = 5;
+const LABEL_PADDING = 6;
+/** A lesser marker gets no label this close to a labelled one, where it would be unclear whose label it is. */
+const MIN_LABELLED_DISTANCE = 54;
+const MAX_SHORT_NAME_ZOOM = 12;
 /** Bounds the work of one layout. */
 const MAX_LABEL_CANDIDATES = 60;
 const NETWORK_LINE_COST = 1;
@@ -33,8 +43,9 @@ export interface PlacedMarker {
   marker: Marker;
   radius: number;
   isSelected: boolean;
-  /** True for the selected stop, the ends and the transfers. Their labels may cover lines and lesser markers. */
+  /** True for the selected stop, ends, transfers and towns. Their labels may cover lines and lesser markers. */
   isProminent: boolean;
+  labelText: string;
   /** Relative to the marker's centre. Null when there is no room for a label. */
   labelBox: Box | null;
 }
@@ -75,6 +86,11 @@ function getLabelBox(direction: Point, radius: number, { width, height }: Size):
   return { left, top, right: left + width, bottom: top + height };
 }
 
+/** Names the locality rather than the stop: "Cedros" for "Cedros (Praça)". */
+function getShortName({ name, townName }: Marker): string {
+  return townName ?? name.replace(/ \([^()]*\)$/, '');
+}
+
 /** Thins the markers by zoom, then drops those that would touch a selected or highlighted one. */
 function listScreenMarkers(
   markers: readonly Marker[],
@@ -97,8 +113,9 @@ function listScreenMarkers(
     const box = translateBox({ left: -radius, top: -radius, right: radius, bottom: radius }, position);
     if (!isProminent && occupiedBoxes.some((other) => isOverlapping(box, other))) continue;
     if (isSelected || marker.kind !== 'network') occupiedBoxes.push(box);
+    const labelText = !isSelected && camera.zoom < MAX_SHORT_NAME_ZOOM ? getShortName(marker) : marker.name;
     screenMarkers.push({
-      placed: { marker, radius, isSelected, isProminent, labelBox: null },
+      placed: { marker, radius, isSelected, isProminent, labelText, labelBox: null },
       position,
       box,
     });
@@ -120,6 +137,7 @@ export function layoutMarkers(scene: MapScene, options: MarkerLayoutOptions): Pl
   const screenMarkers = listScreenMarkers(scene.markers, options);
   const lineMask = createLineMask(scene, camera, viewSize);
   const reservedBoxes = [...controlBoxes];
+  const labelledMarkers: ScreenMarker[] = [];
 
   /** Returns Infinity where the label must not go. */
   function getPlacementCost(box: Box, owner: ScreenMarker): number {
@@ -141,7 +159,12 @@ export function layoutMarkers(scene: MapScene, options: MarkerLayoutOptions): Pl
   const candidates = screenMarkers.filter(({ position }) => isInsideBox(position, labelArea));
   for (const owner of candidates.slice(0, MAX_LABEL_CANDIDATES)) {
     const { placed, position } = owner;
-    const size = measureLabel(placed.marker.name, placed.isProminent);
+    const isCrowded = labelledMarkers.some(
+      (other) => getDistance(position, other.position) < MIN_LABELLED_DISTANCE,
+    );
+    const isRepeated = labelledMarkers.some((other) => other.placed.labelText === placed.labelText);
+    if (isRepeated || (isCrowded && !placed.isProminent)) continue;
+    const size = measureLabel(placed.labelText, placed.isProminent);
     let minCost = placed.isProminent ? Infinity : HIGHLIGHTED_LINE_COST;
     for (const direction of LABEL_DIRECTIONS) {
       const labelBox = getLabelBox(direction, placed.radius, size);
@@ -151,8 +174,9 @@ export function layoutMarkers(scene: MapScene, options: MarkerLayoutOptions): Pl
       placed.labelBox = labelBox;
       if (cost === 0) break;
     }
-    if (placed.labelBox)
-      reservedBoxes.push(expandBox(translateBox(placed.labelBox, position), LABEL_PADDING));
+    if (!placed.labelBox) continue;
+    reservedBoxes.push(expandBox(translateBox(placed.labelBox, position), LABEL_PADDING));
+    labelledMarkers.push(owner);
   }
   return screenMarkers.map(({ placed }) => placed);
 }

@@ -2,8 +2,12 @@ import type { TileCache } from './tileCache';
 import { createTileFetcher, MAX_CONCURRENT_REQUESTS } from './tileFetcher';
 import { formatTileKey, type TileCoordinates, type TileSource } from './tileSource';
 
-/** Assumed until the island has a stored tile to measure. */
-const DEFAULT_TILE_BYTES = 40_000;
+/**
+ * The size estimate averages the stored tiles with this many tiles of the typical size. The first stored tiles
+ * are mostly sea, and alone would give far too low a figure.
+ */
+const PRIOR_TILE_COUNT = 100;
+const TYPICAL_TILE_BYTES = 60_000;
 
 export interface OfflineMapStatus {
   tileCount: number;
@@ -44,7 +48,8 @@ function toStatus(
   tileCount: number,
   { missingCount, storedCount, storedBytes }: CacheTotals,
 ): OfflineMapStatus {
-  const averageTileBytes = storedCount > 0 ? storedBytes / storedCount : DEFAULT_TILE_BYTES;
+  const averageTileBytes =
+    (storedBytes + PRIOR_TILE_COUNT * TYPICAL_TILE_BYTES) / (storedCount + PRIOR_TILE_COUNT);
   const estimatedRemainingBytes = Math.round(missingCount * averageTileBytes);
   return { tileCount, savedTileCount: tileCount - missingCount, storedBytes, estimatedRemainingBytes };
 }
