@@ -7,9 +7,9 @@ import { AGENCY_TABLE, ATTRIBUTIONS_TABLE, FEED_INFO_TABLE } from './tableSchema
 export const AZORES_TIME_ZONE = 'Atlantic/Azores';
 const PORTUGUESE_TIME_ZONES = [AZORES_TIME_ZONE, 'Atlantic/Madeira', 'Europe/Lisbon'];
 
-export type AgencyRecord = FeedRecord<typeof AGENCY_TABLE>;
+type AgencyRecord = FeedRecord<typeof AGENCY_TABLE>;
 
-export interface FeedMetadata {
+interface FeedMetadata {
   metadata: SourceMetadata;
   /** GTFS requires one time zone for all agencies, so the first agency stands for the feed. */
   firstAgency: AgencyRecord;
