@@ -23,7 +23,7 @@ async function filterRoutes(context: SceneContext, text: string): Promise<void> 
 export const scenes: Scene[] = [
   { name: 'routes-list', arrange: (context) => openRoutes(context, { islands: ['faial'] }) },
   { name: 'routes-sample', arrange: (context) => openRoutes(context, { islands: ['sao-miguel'] }) },
-  { name: 'routes-filter', arrange: (context) => filterRoutes(context, 'lagoa') },
+  { name: 'routes-filter', height: 1300, arrange: (context) => filterRoutes(context, 'lagoa') },
   {
     name: 'routes-no-match',
     async arrange(context) {
@@ -53,6 +53,7 @@ export const scenes: Scene[] = [
   { name: 'route-holiday', arrange: (context) => openRoute(context, { now: '2027-05-17T08:00:00Z' }) },
   {
     name: 'route-night-loop',
+    height: 1600,
     arrange: (context) =>
       openRoute(context, { islands: ['sao-miguel'], url: '/routes/detail?islandId=sao-miguel&routeId=n03' }),
   },

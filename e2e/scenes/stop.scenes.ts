@@ -21,6 +21,7 @@ export const scenes: Scene[] = [
   { name: 'stop-holiday', arrange: (context) => openStop(context, { url: `${STOP_URL}&date=2027-05-17` }) },
   {
     name: 'stop-night',
+    height: 1600,
     arrange: (context) =>
       openStop(context, {
         islands: ['sao-miguel'],

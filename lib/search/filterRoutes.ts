@@ -11,37 +11,41 @@ export interface RouteMatch {
   stopName: string | null;
 }
 
-const getRouteIndexes = defineLazyIndex((timetable) => {
-  const { routes, stops, trips } = timetable;
-  const stopNamesByRouteId = new Map(routes.map(({ id }) => [id, new Set<string>()]));
+const getRouteNameIndex = defineLazyIndex((timetable) =>
+  createTextIndex(
+    listRouteSummaries(timetable).map((summary) => {
+      const { shortName, longName } = summary.route;
+      return { summary, name: `${shortName} ${longName}`, aliases: [shortName] };
+    }),
+  ),
+);
+
+const getStopNameIndex = defineLazyIndex((timetable) => {
+  const { stops, trips } = timetable;
+  const documents = stops.map(({ name, aliases }) => ({ name, aliases, routeIds: new Set<string>() }));
   for (const { stopIndexes, tripIndexes } of getPatterns(timetable)) {
     new Set(tripIndexes.map((tripIndex) => trips[tripIndex].routeId)).forEach((routeId) => {
-      const stopNames = stopNamesByRouteId.get(routeId)!;
-      stopIndexes.forEach((stopIndex) => stopNames.add(stops[stopIndex].name));
+      stopIndexes.forEach((stopIndex) => documents[stopIndex].routeIds.add(routeId));
     });
   }
-
-  const documents = listRouteSummaries(timetable).map((summary) => {
-    const { id, shortName, longName } = summary.route;
-    return { summary, name: `${shortName} ${longName}`, shortName, stopNames: stopNamesByRouteId.get(id)! };
-  });
-  return {
-    nameIndex: createTextIndex(
-      documents.map(({ summary, name, shortName }) => ({ summary, name, aliases: [shortName] })),
-    ),
-    stopIndex: createTextIndex(
-      documents.map(({ summary, name, stopNames }) => ({ summary, name, aliases: Array.from(stopNames) })),
-    ),
-  };
+  return createTextIndex(documents);
 });
 
 function matchRoutes(timetable: Timetable, tokens: string[], allowTypos: boolean): RouteMatch[] {
-  const { nameIndex, stopIndex } = getRouteIndexes(timetable);
-  const query = { tokens, allowTypos, limit: timetable.routes.length };
-  const namedSummaries = matchText(nameIndex, query).map(({ document }) => document.summary);
-  const stopMatches = matchText(stopIndex, query)
-    .filter(({ document }) => !namedSummaries.includes(document.summary))
-    .map(({ document, alias }) => ({ summary: document.summary, stopName: alias }));
+  const query = { tokens, allowTypos, limit: Infinity };
+  const namedSummaries = matchText(getRouteNameIndex(timetable), query).map(
+    ({ document }) => document.summary,
+  );
+
+  const stopNameByRouteId = new Map<string, string>();
+  for (const { document } of matchText(getStopNameIndex(timetable), query)) {
+    document.routeIds.forEach((routeId) => {
+      if (!stopNameByRouteId.has(routeId)) stopNameByRouteId.set(routeId, document.name);
+    });
+  }
+  const stopMatches = listRouteSummaries(timetable)
+    .filter((summary) => stopNameByRouteId.has(summary.route.id) && !namedSummaries.includes(summary))
+    .map((summary) => ({ summary, stopName: stopNameByRouteId.get(summary.route.id)! }));
   return [...namedSummaries.map((summary) => ({ summary, stopName: null })), ...stopMatches];
 }
 

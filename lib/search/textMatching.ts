@@ -3,7 +3,7 @@ import { isPrefixWithinOneEdit } from './editDistance';
 import type { TextDocument, TextIndex } from './textIndex';
 
 /** A lower value is a better match. */
-export const MATCH_QUALITY = {
+const MATCH_QUALITY = {
   /** The query has every word of the label, in full. */
   exact: 0,
   /** The query matches the label's first word. */

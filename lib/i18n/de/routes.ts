@@ -2,7 +2,7 @@ import type { Translations } from '../en';
 
 export const routes: Translations['routes'] = {
   filterLabel: 'Linien filtern',
-  filterPlaceholder: 'Nummer, Ort oder Haltestelle',
+  filterPlaceholder: 'Linie oder Ort',
   islandMap: 'Karte von {{island}}',
   routeCount_one: '{{count}} Linie',
   routeCount_other: '{{count}} Linien',

@@ -1,6 +1,6 @@
 export const routes = {
   filterLabel: 'Filter routes',
-  filterPlaceholder: 'Number, town or stop',
+  filterPlaceholder: 'Number or place',
   islandMap: 'Map of {{island}}',
   routeCount_one: '{{count}} route',
   routeCount_other: '{{count}} routes',

@@ -2,7 +2,7 @@ import type { Translations } from '../en';
 
 export const routes: Translations['routes'] = {
   filterLabel: 'Filtrar carreiras',
-  filterPlaceholder: 'Número, localidade ou paragem',
+  filterPlaceholder: 'Número ou local',
   islandMap: 'Mapa da ilha: {{island}}',
   routeCount_one: '{{count}} carreira',
   routeCount_other: '{{count}} carreiras',
