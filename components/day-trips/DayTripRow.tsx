@@ -3,13 +3,14 @@ import { StyleSheet, View } from 'react-native';
 
 import { useFormatters } from '../../lib/i18n/useFormatters';
 import type { DayTrip } from '../../lib/planner/types';
-import { spacing } from '../../lib/theme';
+import { spacing, useIsTextCramped } from '../../lib/theme';
 import { LOCATION_ICONS } from '../plan/locationIcons';
 import { AppText, Icon, IconCircle, TimeSentence, Touchable } from '../ui';
 
 export function DayTripRow({ dayTrip, onPress }: { dayTrip: DayTrip; onPress(): void }) {
   const { t } = useTranslation();
   const { formatDuration, formatSpokenDuration, formatSpokenSentence } = useFormatters();
+  const isCramped = useIsTextCramped();
   const { place, stayMinutes } = dayTrip;
   const template = `${t('dayTrips.outward')}, ${t('dayTrips.lastReturn')}`;
   const times = { outward: dayTrip.outwardDeparture, return: dayTrip.returnDeparture };
@@ -20,7 +21,7 @@ export function DayTripRow({ dayTrip, onPress }: { dayTrip: DayTrip; onPress(): 
   ];
   return (
     <Touchable label={labelParts.join('. ')} onPress={onPress} style={styles.row}>
-      <IconCircle name={LOCATION_ICONS[place.kind]} />
+      {!isCramped && <IconCircle name={LOCATION_ICONS[place.kind]} />}
       <View style={styles.text}>
         <AppText variant="cardTitle">{place.name}</AppText>
         <AppText variant="smallStrong" color="success">

@@ -4,11 +4,8 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useAzoresToday } from '../../lib/clock/useAzoresNow';
 import type { IslandView } from '../../lib/datasets';
 import { useFormatters } from '../../lib/i18n/useFormatters';
-import { radii, spacing, useTheme, type ColorToken } from '../../lib/theme';
+import { radii, spacing, useIsTextCramped, useTheme, type ColorToken } from '../../lib/theme';
 import { AppText, Icon, IconCircle, IslandSilhouette, ProgressBar, SkeletonBar, TouchableCard } from '../ui';
-
-/** The text needs the whole card below this width, measured in points at 100% text. */
-const MIN_WIDTH_FOR_THUMBNAIL = 280;
 
 interface IslandCardProps {
   island: IslandView;
@@ -72,7 +69,8 @@ export function IslandCard(props: IslandCardProps) {
   const { island, isActive, onPress } = props;
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const { width, fontScale } = useWindowDimensions();
+  const { width } = useWindowDimensions();
+  const isCramped = useIsTextCramped();
   const lines = useDetailLines(props);
   const isUnavailable = !island.covered || island.isUnpublished;
   const isDownloading = island.downloadState === 'downloading';
@@ -91,7 +89,7 @@ export function IslandCard(props: IslandCardProps) {
       onPress={onPress}
       style={[styles.card, isUnavailable && { backgroundColor: colors.surfaceMuted, boxShadow: 'none' }]}
     >
-      {width / fontScale >= MIN_WIDTH_FOR_THUMBNAIL && (
+      {!isCramped && (
         <View
           style={[
             styles.thumbnail,

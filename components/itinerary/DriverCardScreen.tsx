@@ -60,11 +60,9 @@ export function DriverCardScreen({
       </AppText>
       <AppText
         role="heading"
-        variant="display"
+        variant={hasLongWord ? 'display' : 'poster'}
         color="onHero"
-        maxFontSizeMultiplier={1}
         accessibilityLanguage="pt-PT"
-        style={hasLongWord ? styles.longStopName : styles.stopName}
       >
         {leg.to.name}
       </AppText>
@@ -116,8 +114,6 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     marginBottom: spacing.xl,
   },
-  stopName: { fontSize: 50, lineHeight: 58 },
-  longStopName: { fontSize: 38, lineHeight: 46 },
   content: { gap: spacing.md, paddingTop: spacing.lg },
   stops: { paddingVertical: spacing.sm, paddingLeft: spacing.sm },
 });

@@ -6,7 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { useFormatters } from '../../lib/i18n/useFormatters';
 import { createStopLink } from '../../lib/navigation/links';
 import type { ItineraryDetail, LegDetail, Waypoint } from '../../lib/planner/types';
-import { getRouteLineColor, spacing, useTheme } from '../../lib/theme';
+import { getRouteLineColor, spacing, useIsTextCramped, useTheme } from '../../lib/theme';
 import type { ServiceDate } from '../../lib/timetable/calendar';
 import { AppText, Card, Icon, RouteBadge, Touchable } from '../ui';
 import { TimelinePoint, TimelineSegment, type RailStyle } from './TimelineRow';
@@ -56,6 +56,7 @@ interface LegSectionProps<Type> extends TimelineOptions {
 function BusSection({ leg, rail, ...options }: LegSectionProps<'bus'>) {
   const { t } = useTranslation();
   const { formatDuration, formatSpokenDuration } = useFormatters();
+  const isCramped = useIsTextCramped();
   const [isExpanded, setIsExpanded] = useState(false);
   const hasTimes = !options.areTimesHidden;
   const durationMinutes = leg.to.minutes - leg.from.minutes;
@@ -74,7 +75,7 @@ function BusSection({ leg, rail, ...options }: LegSectionProps<'bus'>) {
             accessible
             role="group"
             aria-label={t('itinerary.share.bus', { route: leg.route.shortName, headsign: leg.headsign })}
-            style={styles.inlineRow}
+            style={[styles.inlineRow, isCramped && styles.wrapped]}
           >
             <RouteBadge route={leg.route} />
             <AppText variant="small" color="onSurfaceMuted" style={styles.inlineText}>
@@ -189,6 +190,7 @@ const styles = StyleSheet.create({
   stopLink: { justifyContent: 'center', paddingVertical: spacing.sm },
   boardingNote: { marginTop: -spacing.sm, pointerEvents: 'none' },
   inlineRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  wrapped: { flexWrap: 'wrap' },
   inlineText: { flexShrink: 1 },
   walk: { paddingVertical: spacing.sm },
 });

@@ -1,7 +1,7 @@
 import { useRouter } from 'expo-router';
 import { useMemo, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, type LayoutRectangle, type ScrollView } from 'react-native';
+import { StyleSheet, useWindowDimensions, View, type LayoutRectangle, type ScrollView } from 'react-native';
 
 import { useAzoresToday } from '../../lib/clock/useAzoresNow';
 import { useDependencies } from '../../lib/dependencies/appDependencies';
@@ -9,6 +9,7 @@ import { useFormatters } from '../../lib/i18n/useFormatters';
 import { formatResultsParams } from '../../lib/navigation/links';
 import { planTrip } from '../../lib/planner';
 import type { PlanQuery } from '../../lib/planner/types';
+import { spacing } from '../../lib/theme';
 import { isDeviceOnAzoresTime, isWithinValidity, type ServiceDate } from '../../lib/timetable/calendar';
 import { formatClockTime, MINUTES_PER_DAY } from '../../lib/timetable/clockTime';
 import { formatLocationKey } from '../../lib/timetable/locationRef';
@@ -84,11 +85,16 @@ function Results({
       hasBackButton
       actions={<IconButton icon="swap-vertical" label={t('plan.swap')} onPress={swapLocations} />}
     >
+      {/* Outside the scroll view, because "arrive by" opens scrolled down. */}
+      {hasTimes && timetable.provenance.isSample && (
+        <View style={styles.sampleNotice}>
+          <SampleNotice provenance={timetable.provenance} />
+        </View>
+      )}
       <ScreenScrollView ref={scrollViewRef}>
         <ScreenTitle title={title} subtitle={summary} />
         {hasTimes && (
           <>
-            <SampleNotice provenance={timetable.provenance} />
             {today >= timetable.island.validFrom && (
               <ValidityNotice validity={timetable.island} today={today} />
             )}
@@ -163,3 +169,7 @@ export function ResultsScreen({ query, isReturn }: ResultsScreenProps) {
     </TimetableGate>
   );
 }
+
+const styles = StyleSheet.create({
+  sampleNotice: { paddingHorizontal: spacing.screenMargin, paddingBottom: spacing.sm },
+});

@@ -6,7 +6,7 @@ import { useFormatters } from '../../lib/i18n/useFormatters';
 import { createResultsLink } from '../../lib/navigation/links';
 import { getArrivalTime, getDepartureTime } from '../../lib/planner/itineraryTimes';
 import type { DayQuery, Itinerary } from '../../lib/planner/types';
-import { spacing } from '../../lib/theme';
+import { spacing, useIsTextCramped } from '../../lib/theme';
 import { resolveLocation } from '../../lib/timetable/resolveLocation';
 import type { Timetable } from '../../lib/timetable/timetable';
 import { AppText, Icon, IconCircle, Notice, TimeSentence, TouchableCard } from '../ui';
@@ -25,6 +25,7 @@ export function ReturnCard({ timetable, query, returnItineraries, outwardItinera
   const { t } = useTranslation();
   const router = useRouter();
   const { formatDuration, formatSpokenDuration, formatSpokenSentence } = useFormatters();
+  const isCramped = useIsTextCramped();
   const originName = resolveLocation(timetable, query.origin)!.name;
   const destinationName = resolveLocation(timetable, query.destination)!.name;
   const [last, previous] = returnItineraries.slice(-2).reverse();
@@ -81,7 +82,7 @@ export function ReturnCard({ timetable, query, returnItineraries, outwardItinera
       style={styles.card}
     >
       <View style={styles.header}>
-        <IconCircle name="return-down-back" tone="hero" />
+        {!isCramped && <IconCircle name="return-down-back" tone="hero" />}
         <View style={styles.title}>
           <AppText variant="overline" color="heroAccent">
             {t('results.return.eyebrow')}

@@ -14,9 +14,6 @@ const TABS = [
   { routeName: 'more', labelKey: 'more', icon: 'ellipsis-horizontal-circle' },
 ] as const;
 
-/** Four labels share one row, so they grow less than other text, as in the system tab bars. */
-const MAX_LABEL_SCALE = 1.1;
-
 function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   const { t } = useTranslation();
   const { colors } = useTheme();
@@ -54,12 +51,7 @@ function TabBar({ state, navigation, insets }: BottomTabBarProps) {
             style={styles.tab}
           >
             <Icon name={isSelected ? icon : `${icon}-outline`} size={24} color={color} />
-            <AppText
-              variant="overline"
-              color={color}
-              maxFontSizeMultiplier={MAX_LABEL_SCALE}
-              style={styles.label}
-            >
+            <AppText variant="tabLabel" color={color}>
               {label}
             </AppText>
           </Touchable>
@@ -84,5 +76,4 @@ export function TabsLayout() {
 const styles = StyleSheet.create({
   bar: { flexDirection: 'row', borderTopWidth: 1 },
   tab: { flex: 1, alignItems: 'center', gap: 3, paddingTop: spacing.sm, paddingBottom: spacing.xs },
-  label: { fontSize: 10, letterSpacing: 0.5 },
 });

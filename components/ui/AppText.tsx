@@ -1,6 +1,6 @@
 import { Text, type TextProps } from 'react-native';
 
-import { MAX_FONT_SIZE, textVariants, useTheme, type ColorToken, type TextVariant } from '../../lib/theme';
+import { getMaxFontScale, textVariants, useTheme, type ColorToken, type TextVariant } from '../../lib/theme';
 
 export interface AppTextProps extends TextProps {
   variant?: TextVariant;
@@ -16,11 +16,10 @@ export function AppText({
   ...textProps
 }: AppTextProps) {
   const { colors } = useTheme();
-  const variantStyle = textVariants[variant];
   return (
     <Text
-      maxFontSizeMultiplier={Math.min(2, MAX_FONT_SIZE / variantStyle.fontSize)}
-      style={[variantStyle, { color: colors[color] }, isCentered && { textAlign: 'center' }, style]}
+      maxFontSizeMultiplier={getMaxFontScale(variant)}
+      style={[textVariants[variant], { color: colors[color] }, isCentered && { textAlign: 'center' }, style]}
       {...textProps}
     />
   );

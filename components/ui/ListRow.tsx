@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { spacing } from '../../lib/theme';
+import { spacing, useIsTextCramped } from '../../lib/theme';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { IconCircle } from './IconCircle';
@@ -26,9 +26,10 @@ export function ListRow({
   label,
   ...touchableProps
 }: ListRowProps) {
+  const isCramped = useIsTextCramped();
   const content = (
     <>
-      {icon && <IconCircle name={icon} tone={iconTone} />}
+      {icon && !isCramped && <IconCircle name={icon} tone={iconTone} />}
       <View style={styles.text}>
         <AppText variant="bodyStrong">{title}</AppText>
         {subtitle !== undefined && (

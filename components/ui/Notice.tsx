@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
-import { radii, spacing, useTheme } from '../../lib/theme';
+import { radii, spacing, useIsTextCramped, useTheme } from '../../lib/theme';
 import type { ScheduledTime } from '../../lib/timetable/clockTime';
 import { AppText } from './AppText';
 import { Button } from './Button';
@@ -21,12 +21,13 @@ interface NoticeProps {
 /** An inline banner. */
 export function Notice({ icon, tone = 'warning', title, message, times, action }: NoticeProps) {
   const { colors } = useTheme();
+  const isCramped = useIsTextCramped();
   const { foreground, background } = TONES[tone];
   const messageVariant = title === undefined ? 'smallMedium' : 'small';
   return (
     <View style={[styles.notice, { backgroundColor: colors[background] }]}>
       <View style={styles.body}>
-        <Icon name={icon} size={18} color={foreground} />
+        {!isCramped && <Icon name={icon} size={18} color={foreground} />}
         <View aria-live="polite" style={styles.text}>
           {title !== undefined && (
             <AppText variant="smallStrong" color={foreground}>

@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 
-import { MAX_FONT_SIZE } from '../../lib/theme/tokens';
+import { getMaxFontScale, textVariants, type TextVariant } from '../../lib/theme/tokens';
 
 export const OFFLINE_KEY = 'preview/offline';
 export const DEFAULT_LOCALE = 'en';
@@ -26,13 +26,12 @@ export async function emulateConnectivity(page: Page): Promise<void> {
   }, OFFLINE_KEY);
 }
 
-/** Scales text as a phone does: icons keep their size, and `AppText` stops growing at `MAX_FONT_SIZE`. */
+/** Scales text as a phone does: icons keep their size, and each text variant stops at its maximum scale. */
 export async function emulateFontScale(page: Page, fontScale: number): Promise<void> {
   const rules = [`body, input, textarea { text-size-adjust: ${fontScale * 100}% }`];
-  for (let fontSize = Math.ceil(MAX_FONT_SIZE / fontScale); fontSize <= MAX_FONT_SIZE; fontSize++) {
-    rules.push(
-      `[style*="font-size: ${fontSize}px"] { text-size-adjust: ${(MAX_FONT_SIZE / fontSize) * 100}% }`,
-    );
+  for (const [variant, { fontSize }] of Object.entries(textVariants)) {
+    const variantScale = Math.min(fontScale, getMaxFontScale(variant as TextVariant));
+    rules.push(`[style*="font-size: ${fontSize}px"] { text-size-adjust: ${variantScale * 100}% }`);
   }
   rules.push('[style*="font-family: ionicons"] { text-size-adjust: 100% }');
 

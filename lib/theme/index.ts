@@ -3,11 +3,12 @@ export { getContrastingColor } from './contrast';
 export { getRouteBadgeColor, getRouteLineColor } from './routeColor';
 export {
   fontFamilies,
-  MAX_FONT_SIZE,
+  getMaxFontScale,
   MIN_TOUCH_TARGET,
   radii,
   spacing,
   textVariants,
   type TextVariant,
 } from './tokens';
+export { useIsTextCramped } from './useIsTextCramped';
 export { useTheme } from './useTheme';

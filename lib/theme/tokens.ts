@@ -6,9 +6,6 @@ export const radii = { badge: 8, field: 12, button: 16, card: 20, sheet: 24, pil
 
 export const MIN_TOUCH_TARGET = 44;
 
-/** Titles stop growing at this size, so that a long place name still fits a line at 200% text. */
-export const MAX_FONT_SIZE = 40;
-
 export const fontFamilies = {
   regular: 'Inter-Regular',
   medium: 'Inter-Medium',
@@ -20,6 +17,8 @@ export const fontFamilies = {
 const serif = { fontFamily: fontFamilies.serif, fontVariant: ['lining-nums'] } satisfies TextStyle;
 
 export const textVariants = {
+  /** Read at arm's length. */
+  poster: { ...serif, fontSize: 50, lineHeight: 58 },
   display: { ...serif, fontSize: 32, lineHeight: 38 },
   title: { ...serif, fontSize: 26, lineHeight: 32 },
   cardTitle: { ...serif, fontSize: 19, lineHeight: 25 },
@@ -39,6 +38,22 @@ export const textVariants = {
     letterSpacing: 0.9,
     textTransform: 'uppercase',
   },
+  tabLabel: {
+    fontFamily: fontFamilies.semiBold,
+    fontSize: 10,
+    lineHeight: 16,
+    letterSpacing: 0.5,
+    textTransform: 'uppercase',
+  },
 } satisfies Record<string, TextStyle>;
 
 export type TextVariant = keyof typeof textVariants;
+
+/** Titles stop growing at this size, so that a long place name still fits a line at 200% text. */
+const MAX_FONT_SIZE = 40;
+
+export function getMaxFontScale(variant: TextVariant): number {
+  // Four labels share one row, so they barely grow, as in the system tab bars.
+  if (variant === 'tabLabel') return 1.1;
+  return Math.max(1, Math.min(2, MAX_FONT_SIZE / textVariants[variant].fontSize));
+}

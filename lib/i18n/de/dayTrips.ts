@@ -4,7 +4,7 @@ export const dayTrips: Translations['dayTrips'] = {
   title: 'Tagesausflüge',
   subtitle: 'Hin und zurück, mindestens eine Stunde vor Ort',
   subtitleToday: 'Wohin du heute noch hin- und zurückkommst',
-  backAnyTime: 'Zurück bis …',
+  backAnyTime: 'Zurück bis…',
   backBy: 'Zurück bis {{time}}',
   clearBackBy: 'Rückkehrzeit entfernen',
   kind: {

@@ -23,7 +23,7 @@ export const islands: Translations['islands'] = {
   choose: 'Insel wählen',
   offline: {
     title: 'Du bist offline',
-    message: 'Geh online, um einen Fahrplan zu laden. Danach geht es ohne Verbindung.',
+    message: 'Geh zum Laden einmal online.',
   },
   requestFailed: 'Fahrplan nicht geladen',
   missing: {

@@ -22,7 +22,7 @@ export const islands = {
   choose: 'Choose an island',
   offline: {
     title: 'You’re offline',
-    message: 'Connect to download a timetable. After that it works without a connection.',
+    message: 'Connect once to download a timetable.',
   },
   requestFailed: 'Couldn’t get the timetable',
   missing: {

@@ -24,7 +24,7 @@ export const islands: Translations['islands'] = {
   choose: 'Escolher uma ilha',
   offline: {
     title: 'Está sem ligação',
-    message: 'Ligue-se para transferir um horário. Depois funciona sem ligação.',
+    message: 'Ligue-se uma vez para transferir um horário.',
   },
   requestFailed: 'Não foi possível obter o horário',
   missing: {
