@@ -90,13 +90,13 @@ test('a renamed trip opens offline after a restart, and says what an update chan
   await expect(page.getByText('Now leaves at 10:05 instead of 10:00.')).toBeVisible();
 });
 
-test('a short swipe neither deletes nor opens a trip', async ({ app, page }) => {
+test('a short swipe leaves a trip in the list, where a tap opens it', async ({ app, page }) => {
   await app.open({
     url: '/saved',
     records: createSavedItemRecords([buildPicoTrip(app.getPublishedDataset('pico'))]),
   });
   await dragSavedItem(page, 'Whale museum day', 30);
   await page.mouse.up();
-  await page.getByRole('button', { name: TRIP_ROW_NAME }).hover();
-  await expect(page).toHaveURL(/\/saved$/);
+  await page.getByRole('button', { name: TRIP_ROW_NAME }).click();
+  await expect(page.getByText('Confirm critical trips with the operator')).toHaveCount(1);
 });

@@ -5,16 +5,17 @@ import { StyleSheet, View } from 'react-native';
 import { useIslandDownload } from '../../lib/datasets';
 import type { InstalledDataset } from '../../lib/datasets/datasetFiles';
 import { useFormatters } from '../../lib/i18n/useFormatters';
-import { spacing } from '../../lib/theme';
+import { spacing, useIsTextLarge } from '../../lib/theme';
 import { AppText, BottomSheet, Button, Divider, SampleNotice, useShowToast } from '../ui';
 
 function DetailRow({ name, value, note }: { name: string; value: string; note?: string }) {
+  const isTextLarge = useIsTextLarge();
   return (
-    <View accessible style={styles.row}>
+    <View accessible style={!isTextLarge && styles.row}>
       <AppText variant="small" color="onSurfaceMuted" style={styles.name}>
         {name}
       </AppText>
-      <View style={styles.value}>
+      <View style={!isTextLarge && styles.value}>
         <AppText variant="smallMedium">{value}</AppText>
         {note !== undefined && (
           <AppText variant="caption" color="onSurfaceMuted">
@@ -106,9 +107,8 @@ export function DatasetSheet({ islandName, dataset, onClose }: DatasetSheetProps
 }
 
 const styles = StyleSheet.create({
-  // The value wraps below its name when both do not fit one row.
-  row: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.md },
+  row: { flexDirection: 'row', gap: spacing.md },
   name: { minWidth: 76 },
-  value: { flexGrow: 1, flexBasis: 190 },
+  value: { flex: 1 },
   action: { marginTop: spacing.xs },
 });

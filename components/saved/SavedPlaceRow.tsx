@@ -12,11 +12,10 @@ import { usePlanForm } from '../../lib/plan-form/PlanFormProvider';
 import { requireLocation } from '../../lib/planner/endpoints';
 import type { SavedPlace } from '../../lib/saved-items';
 import { relinkSavedPlace } from '../../lib/saved-items/relinking';
-import { spacing } from '../../lib/theme';
+import { spacing, useIsTextLarge } from '../../lib/theme';
 import { findNextDeparture } from '../../lib/timetable/departures';
 import { AppText, Badge, IconCircle, TimeSentence, useShowToast } from '../ui';
 import { SavedItemRow } from './SavedItemRow';
-import { SwipeToDelete } from './SwipeToDelete';
 
 function usePlaceStatus(place: SavedPlace) {
   const now = useAzoresNow();
@@ -44,6 +43,7 @@ export const SavedPlaceRow = memo(function SavedPlaceRow({ place, onEdit, onDele
   const { t } = useTranslation();
   const { formatDate, formatSpokenSentence } = useFormatters();
   const router = useRouter();
+  const isTextLarge = useIsTextLarge();
   const showToast = useShowToast();
   const { updateForm } = usePlanForm();
   const { location, flag, next, isSample, today } = usePlaceStatus(place);
@@ -73,33 +73,32 @@ export const SavedPlaceRow = memo(function SavedPlaceRow({ place, onEdit, onDele
   const badge = flag ? t(`saved.flags.${flag}`) : next && isSample ? t('common.sampleNotice') : null;
 
   return (
-    <SwipeToDelete onDelete={() => onDelete(place)}>
-      <SavedItemRow
-        label={place.label}
-        labelVariant="bodyStrong"
-        spokenSummary={[formatSpokenSentence(summary, times ?? {}), badge].filter(Boolean).join(', ')}
-        leading={<IconCircle name="star" />}
-        onOpen={openPlace}
-        onEdit={() => onEdit(place)}
-      >
-        <View style={styles.summary}>
-          {times ? (
-            <TimeSentence
-              variant="small"
-              color="onSurfaceMuted"
-              template={summary}
-              times={times}
-              style={styles.text}
-            />
-          ) : (
-            <AppText variant="small" color="onSurfaceMuted" style={styles.text}>
-              {summary}
-            </AppText>
-          )}
-          {badge !== null && <Badge tone="warning" label={badge} />}
-        </View>
-      </SavedItemRow>
-    </SwipeToDelete>
+    <SavedItemRow
+      label={place.label}
+      labelVariant="bodyStrong"
+      spokenSummary={[formatSpokenSentence(summary, times ?? {}), badge].filter(Boolean).join(', ')}
+      leading={!isTextLarge && <IconCircle name="star" />}
+      onOpen={openPlace}
+      onEdit={() => onEdit(place)}
+      onDelete={() => onDelete(place)}
+    >
+      <View style={styles.summary}>
+        {times ? (
+          <TimeSentence
+            variant="small"
+            color="onSurfaceMuted"
+            template={summary}
+            times={times}
+            style={styles.text}
+          />
+        ) : (
+          <AppText variant="small" color="onSurfaceMuted" style={styles.text}>
+            {summary}
+          </AppText>
+        )}
+        {badge !== null && <Badge tone="warning" label={badge} />}
+      </View>
+    </SavedItemRow>
   );
 });
 

@@ -12,7 +12,6 @@ import { radii, spacing } from '../../lib/theme';
 import type { ServiceDate } from '../../lib/timetable/calendar';
 import { AppText, useCardShadow } from '../ui';
 import { SavedItemRow } from './SavedItemRow';
-import { SwipeToDelete } from './SwipeToDelete';
 import { listTripWarnings, TripTimes, useSpokenTripTimes } from './TripTimes';
 
 interface SavedTripCardProps {
@@ -48,20 +47,20 @@ export const SavedTripCard = memo(function SavedTripCard({
 
   return (
     <View style={[styles.card, styles.corners, useCardShadow()]}>
-      <SwipeToDelete onDelete={() => onDelete(trip)} style={styles.corners}>
-        <SavedItemRow
-          label={trip.label}
-          labelVariant="cardTitle"
-          spokenSummary={`${subtitle}, ${spokenTimes}`}
-          onOpen={() => router.push(createSavedTripLink(trip.id))}
-          onEdit={() => onEdit(trip)}
-        >
-          <AppText variant="small" color="onSurfaceMuted">
-            {subtitle}
-          </AppText>
-          <TripTimes {...times} timeColor={summary.status === 'outdated' ? 'onSurfaceMuted' : 'onSurface'} />
-        </SavedItemRow>
-      </SwipeToDelete>
+      <SavedItemRow
+        label={trip.label}
+        labelVariant="cardTitle"
+        spokenSummary={`${subtitle}, ${spokenTimes}`}
+        onOpen={() => router.push(createSavedTripLink(trip.id))}
+        onEdit={() => onEdit(trip)}
+        onDelete={() => onDelete(trip)}
+        style={styles.corners}
+      >
+        <AppText variant="small" color="onSurfaceMuted">
+          {subtitle}
+        </AppText>
+        <TripTimes {...times} timeColor={summary.status === 'outdated' ? 'onSurfaceMuted' : 'onSurface'} />
+      </SavedItemRow>
     </View>
   );
 });

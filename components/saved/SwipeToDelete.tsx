@@ -1,5 +1,4 @@
-import type { ReactNode } from 'react';
-import { useRef } from 'react';
+import { useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
@@ -27,12 +26,14 @@ interface SwipeToDeleteProps {
   /** Resolves to false when the item was not deleted, and the row then closes again. */
   onDelete(): Promise<boolean>;
   style?: StyleProp<ViewStyle>;
-  children: ReactNode;
+  /** `isSwiping` lasts until the row has closed again, so that a release is not taken for a press. */
+  children(isSwiping: boolean): ReactNode;
 }
 
 /** Deletes when the row is released with its action fully revealed. */
 export function SwipeToDelete({ onDelete, style, children }: SwipeToDeleteProps) {
   const swipeableRef = useRef<SwipeableMethods>(null);
+  const [isSwiping, setIsSwiping] = useState(false);
   return (
     <Swipeable
       ref={swipeableRef}
@@ -40,11 +41,13 @@ export function SwipeToDelete({ onDelete, style, children }: SwipeToDeleteProps)
       rightThreshold={ACTION_WIDTH}
       overshootRight={false}
       renderRightActions={() => <DeleteAction />}
+      onSwipeableOpenStartDrag={() => setIsSwiping(true)}
+      onSwipeableClose={() => setIsSwiping(false)}
       onSwipeableWillOpen={async () => {
         if (!(await onDelete())) swipeableRef.current?.close();
       }}
     >
-      {children}
+      {children(isSwiping)}
     </Swipeable>
   );
 }

@@ -12,3 +12,4 @@ export {
 } from './tokens';
 export { useIsTextCramped } from './useIsTextCramped';
 export { useTheme } from './useTheme';
+export { useIsTextLarge } from './useIsTextLarge';

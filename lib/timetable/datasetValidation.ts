@@ -27,7 +27,7 @@ export class DatasetValidationError extends Error {
   }
 }
 
-/** About 20 ms of work on an engine without a JIT. */
+/** A frame or two of work on an engine without a JIT. */
 const VALUES_PER_CHUNK = 3000;
 
 const RECORD_SCHEMAS = {

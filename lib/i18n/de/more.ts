@@ -37,8 +37,7 @@ export const more: Translations['more'] = {
   removal: {
     action: 'Download entfernen',
     title: '{{island}} entfernen?',
-    message:
-      'Zum erneuten Laden brauchst du eine Verbindung. Gespeicherte Fahrten und Orte bleiben erhalten.',
+    message: 'Zum erneuten Laden brauchst du eine Verbindung. Gemerkte Fahrten und Orte bleiben erhalten.',
     confirm: 'Entfernen',
     done: '{{island}} wurde von diesem Handy entfernt',
     failed: 'Der Download konnte nicht entfernt werden. Versuche es erneut.',
@@ -81,7 +80,7 @@ export const more: Translations['more'] = {
     },
     privacy: {
       title: 'Privat',
-      text: 'Kein Konto, kein Standortzugriff, keine Analyse. Deine Suchen und gespeicherten Einträge bleiben auf diesem Handy. Carreira kontaktiert nur den eigenen Fahrplanserver und, mit dem Pass, den Kartenanbieter. Den Kauf wickelt dein App-Store ab.',
+      text: 'Kein Konto, kein Standortzugriff, keine Analyse. Deine Suchen und gemerkten Einträge bleiben auf diesem Handy. Carreira kontaktiert nur den eigenen Fahrplanserver und, mit dem Pass, den Kartenanbieter. Den Kauf wickelt dein App-Store ab.',
     },
     operators: 'Betreiber und Quellen',
     noOperators: 'Lade eine Insel, um die Kontakte des Betreibers und die Quelle der Zeiten zu sehen.',

@@ -3,8 +3,8 @@ import type { Translations } from '../en';
 export const saved: Translations['saved'] = {
   writeFailed: 'Das Speichern ist fehlgeschlagen. Gib Speicherplatz frei und versuche es erneut.',
   empty: {
-    title: 'Noch nichts gespeichert. Plane eine Fahrt, um sie zu speichern.',
-    message: 'Gespeicherte Fahrten und Haltestellen mit Stern öffnen sich ohne Verbindung.',
+    title: 'Noch nichts gemerkt. Plane eine Fahrt, um sie dir zu merken.',
+    message: 'Gemerkte Fahrten und Haltestellen mit Stern öffnen sich ohne Verbindung.',
   },
   sections: {
     trips: 'Fahrten',
@@ -46,9 +46,9 @@ export const saved: Translations['saved'] = {
     departureChanged: 'Abfahrt jetzt {departure} statt {savedDeparture}.',
     arrivalChanged: 'Ankunft jetzt {arrival} statt {savedArrival}.',
     connectionChanged: 'Die Umsteigezeiten haben sich geändert.',
-    unmatched: 'Diese Fahrt steht nicht im aktuellen Fahrplan. Das sind deine gespeicherten Zeiten.',
-    locationRemoved: '{{name}} wird nicht mehr bedient. Das sind deine gespeicherten Zeiten.',
-    unverified: 'Das sind deine gespeicherten Zeiten. Lade den Fahrplan, um sie zu prüfen.',
+    unmatched: 'Diese Fahrt steht nicht im aktuellen Fahrplan. Das sind deine gemerkten Zeiten.',
+    locationRemoved: '{{name}} wird nicht mehr bedient. Das sind deine gemerkten Zeiten.',
+    unverified: 'Das sind deine gemerkten Zeiten. Lade den Fahrplan, um sie zu prüfen.',
     alternatives: 'Im aktuellen Fahrplan',
     noAlternatives: 'An diesem Tag verbindet kein Bus diese Orte',
     past: 'Diese Fahrt ist vorbei.',
