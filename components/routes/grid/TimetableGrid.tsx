@@ -39,6 +39,8 @@ export function TimetableGrid({ route, grid, nextColumnIndex, scroll, onSelectSt
     () => ({ scrollOffset: scroll.offset, gridTop, maxTranslation, height: headerHeight }),
     [scroll.offset, gridTop, maxTranslation, headerHeight],
   );
+  // With large text one column can fill the list, so the header says that there are more.
+  const showsTripCount = visibleColumnCount === 1 && grid.columns.length > 1;
   const viewportTop = scroll.steppedOffset - gridTop;
   const rowRange = getRowRange(layout, viewportTop - SCROLL_STEP, viewportTop + height + 2 * SCROLL_STEP);
 
@@ -55,7 +57,9 @@ export function TimetableGrid({ route, grid, nextColumnIndex, scroll, onSelectSt
           <RouteStops route={route} stops={grid.stops} layout={layout} onSelectStop={onSelectStop} />
           <StickyHeaderCell header={header} background="surface" style={styles.stopHeader}>
             <AppText variant="overline" color="onSurfaceMuted" aria-hidden>
-              {t('routes.grid.stop')}
+              {showsTripCount
+                ? t('routes.grid.tripCount', { total: grid.columns.length })
+                : t('routes.grid.stop')}
             </AppText>
           </StickyHeaderCell>
         </View>

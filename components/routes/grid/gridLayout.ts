@@ -65,7 +65,7 @@ export function computeGridLayout(grid: RouteGrid, width: number, fontScale: num
     Math.floor((stopColumnWidth - RAIL_WIDTH) / (CHARACTER_WIDTH * scale)),
   );
   const nameLineCounts = stops.map(({ name }) => estimateLineCount(name, charactersPerLine));
-  const headerHeight = Math.ceil(MIN_TOUCH_TARGET * Math.max(1, scale * 0.8));
+  const headerHeight = Math.ceil(MIN_TOUCH_TARGET * Math.max(1, scale * 0.85));
   const rowOffsets = [headerHeight];
   nameLineCounts.forEach((lineCount, rowIndex) => {
     const height = Math.max(MIN_TOUCH_TARGET, Math.ceil(lineCount * NAME_LINE_HEIGHT * scale) + ROW_PADDING);

@@ -32,6 +32,7 @@ export const routes: Translations['routes'] = {
   showFromDate: 'Zeiten ab {{date}} anzeigen',
   grid: {
     stop: 'Halt',
+    tripCount: '{{total}} Busse →',
     next: 'Nächste',
     note: 'Hinweis {{marker}}',
     nextTrip: 'Nächster Bus',

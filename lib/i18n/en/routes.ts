@@ -30,6 +30,7 @@ export const routes = {
   showFromDate: 'Show times from {{date}}',
   grid: {
     stop: 'Stop',
+    tripCount: '{{total}} buses →',
     next: 'Next',
     note: 'Note {{marker}}',
     nextTrip: 'Next bus',

@@ -32,6 +32,7 @@ export const routes: Translations['routes'] = {
   showFromDate: 'Ver o horário a partir de {{date}}',
   grid: {
     stop: 'Paragem',
+    tripCount: '{{total}} viagens →',
     next: 'Próx.',
     note: 'Nota {{marker}}',
     nextTrip: 'Próximo autocarro',
