@@ -1,6 +1,8 @@
 import type { Page, Request } from '@playwright/test';
 import CanvasKitInit from 'canvaskit-wasm';
 
+import { DATABASE_NAME, STORE_NAME } from '../dev/preview/indexedDbFileStorage';
+
 export type Rgb = readonly [red: number, green: number, blue: number];
 
 /** A colour that nothing else on the map has. */
@@ -8,7 +10,8 @@ export const SOLID_TILE_COLOR: Rgb = [128, 0, 192];
 export const DOWNLOAD_TIMEOUT = { timeout: 90_000 };
 const TILE_QUIET_MILLISECONDS = 1000;
 /** Allows for the canvas's conversion between colour spaces. */
-const COLOR_TOLERANCE = 20;
+const COLOR_TOLERANCE = 8;
+const canvasKitPromise = CanvasKitInit();
 
 /** Runs `action`, then waits until no tile request has been open for a while. */
 export async function runUntilTilesLoad(page: Page, action: () => Promise<void>): Promise<void> {
@@ -31,7 +34,7 @@ export async function runUntilTilesLoad(page: Page, action: () => Promise<void>)
  * the first `stallAfterCount` never complete. Returns the requested URLs, as a list that keeps growing.
  */
 export async function serveSolidTiles(page: Page, { stallAfterCount = Infinity } = {}): Promise<string[]> {
-  const canvasKit = await CanvasKitInit();
+  const canvasKit = await canvasKitPromise;
   const surface = canvasKit.MakeSurface(256, 256)!;
   surface.getCanvas().clear(canvasKit.Color(...SOLID_TILE_COLOR));
   const body = Buffer.from(surface.makeImageSnapshot().encodeToBytes()!);
@@ -43,36 +46,68 @@ export async function serveSolidTiles(page: Page, { stallAfterCount = Infinity }
   return requestedUrls;
 }
 
+export function countStoredTiles(page: Page): Promise<number> {
+  return page.evaluate(
+    ([databaseName, storeName]) =>
+      new Promise<number>((resolve) => {
+        const openRequest = indexedDB.open(databaseName);
+        openRequest.onsuccess = () => {
+          const keysRequest = openRequest.result.transaction(storeName).objectStore(storeName).getAllKeys();
+          keysRequest.onsuccess = () =>
+            resolve(keysRequest.result.filter((path) => String(path).endsWith('.tile')).length);
+          openRequest.result.close();
+        };
+      }),
+    [DATABASE_NAME, STORE_NAME],
+  );
+}
+
 export function parseHexColor(hexColor: string): Rgb {
   const parseChannel = (offset: number) => parseInt(hexColor.slice(offset, offset + 2), 16);
   return [parseChannel(1), parseChannel(3), parseChannel(5)];
 }
 
-export interface Screenshot {
-  /** Returns the fraction of the page that has `color`. */
-  getCoverage(color: Rgb): number;
-  hasColorAt(position: { x: number; y: number }, color: Rgb): boolean;
+interface Position {
+  x: number;
+  y: number;
 }
 
-export async function captureScreenshot(page: Page): Promise<Screenshot> {
-  const canvasKit = await CanvasKitInit();
-  const image = canvasKit.MakeImageFromEncoded(await page.screenshot({ scale: 'css' }))!;
+/** Captures `clip`, which must start at the page's corner, with one pixel per point. */
+export async function captureScreenshot(page: Page, clip: Position & { width: number; height: number }) {
+  const canvasKit = await canvasKitPromise;
+  const image = canvasKit.MakeImageFromEncoded(await page.screenshot({ scale: 'css', clip }))!;
   const imageInfo = {
     ...image.getImageInfo(),
     colorType: canvasKit.ColorType.RGBA_8888,
     colorSpace: canvasKit.ColorSpace.SRGB,
   };
+  const { width, height } = imageInfo;
   const pixels = image.readPixels(0, 0, imageInfo)!;
-  const pixelCount = imageInfo.width * imageInfo.height;
-  const hasColor = (pixelIndex: number, color: Rgb) =>
-    color.every((value, channel) => Math.abs(pixels[4 * pixelIndex + channel] - value) <= COLOR_TOLERANCE);
+  image.delete();
+
+  function hasColorAt({ x, y }: Position, color: Rgb): boolean {
+    const offset = 4 * (Math.round(y) * width + Math.round(x));
+    return color.every((value, channel) => Math.abs(pixels[offset + channel] - value) <= COLOR_TOLERANCE);
+  }
+
+  function listPositions(color: Rgb): Position[] {
+    const positions: Position[] = [];
+    for (let y = 0; y < height; y++) {
+      for (let x = 0; x < width; x++) if (hasColorAt({ x, y }, color)) positions.push({ x, y });
+    }
+    return positions;
+  }
+
   return {
-    getCoverage(color) {
-      let matchCount = 0;
-      for (let pixelIndex = 0; pixelIndex < pixelCount; pixelIndex++)
-        if (hasColor(pixelIndex, color)) matchCount++;
-      return matchCount / pixelCount;
+    hasColorAt,
+    /** Returns the fraction of the pixels that have `color`. */
+    getCoverage: (color: Rgb) => listPositions(color).length / (width * height),
+    /** Returns NaN coordinates when no pixel has `color`. */
+    getCentroid(color: Rgb): Position {
+      const positions = listPositions(color);
+      const getMean = (axis: keyof Position) =>
+        positions.reduce((sum, position) => sum + position[axis], 0) / positions.length;
+      return { x: getMean('x'), y: getMean('y') };
     },
-    hasColorAt: ({ x, y }, color) => hasColor(Math.floor(y) * imageInfo.width + Math.floor(x), color),
   };
 }

@@ -23,6 +23,8 @@ import { useTilePicture } from './useTilePicture';
 
 /** Used until the sheet has been measured. */
 const ESTIMATED_SHEET_HEIGHT = 190;
+/** From iOS 26 a swipe anywhere goes back by default, which would take over a pan to the right. */
+const SCREEN_OPTIONS = { fullScreenGestureEnabled: false };
 
 export function FullMap({ timetable, content }: { timetable: Timetable; content: MapContent }) {
   const { t } = useTranslation();
@@ -76,8 +78,7 @@ export function FullMap({ timetable, content }: { timetable: Timetable; content:
 
   return (
     <View style={[styles.fill, { backgroundColor: colors.mapSea }]}>
-      {/* From iOS 26 a swipe anywhere goes back by default, which would take over a pan to the right. */}
-      <Stack.Screen options={{ fullScreenGestureEnabled: false }} />
+      <Stack.Screen options={SCREEN_OPTIONS} />
       <GestureDetector gesture={gesture}>
         <View
           accessible

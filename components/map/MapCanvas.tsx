@@ -18,7 +18,7 @@ import type { RouteLine } from '../../lib/map/mapNetwork';
 import type { MapScene } from '../../lib/map/mapScene';
 import { getScale } from '../../lib/map/projection';
 import type { Polyline } from '../../lib/map/routeGeometry';
-import { useTheme, type ThemeColors } from '../../lib/theme';
+import { useTheme, type Theme } from '../../lib/theme/useTheme';
 import { getMapLineColor } from './mapLineColor';
 
 // Widths are in screen points.
@@ -42,10 +42,10 @@ function buildPath(polylines: readonly Polyline[]): SkPath {
   return builder.detach();
 }
 
-function buildLinePaths(lines: readonly RouteLine[], colors: ThemeColors): ColoredPath[] {
+function buildLinePaths(lines: readonly RouteLine[], theme: Theme): ColoredPath[] {
   return lines.map(({ route, polylines }) => ({
     path: buildPath(polylines),
-    color: getMapLineColor(route.color, colors),
+    color: getMapLineColor(route.color, theme),
   }));
 }
 
@@ -96,7 +96,7 @@ function WalkLines({ path, color, scale }: ColoredPath & { scale: DerivedValue<n
 
 interface MapCanvasProps {
   scene: MapScene;
-  camera: SharedValue<Camera>;
+  camera: DerivedValue<Camera>;
   viewSize: Size;
   /** In map units. */
   tilePicture: SharedValue<SkPicture>;
@@ -112,7 +112,8 @@ export const MapCanvas = memo(function MapCanvas({
   tilePicture,
   markerPicture,
 }: MapCanvasProps) {
-  const { colors } = useTheme();
+  const theme = useTheme();
+  const { colors } = theme;
   const scale = useDerivedValue(() => getScale(camera.get().zoom));
   const transform = useDerivedValue(() => {
     const origin = toScreenPoint({ x: 0, y: 0 }, camera.get(), viewSize);
@@ -121,11 +122,11 @@ export const MapCanvas = memo(function MapCanvas({
   const paths = useMemo(
     () => ({
       outline: Skia.Path.Polygon(scene.outline, true),
-      network: buildLinePaths(scene.networkLines, colors),
-      highlighted: buildLinePaths(scene.highlightedLines, colors),
+      network: buildLinePaths(scene.networkLines, theme),
+      highlighted: buildLinePaths(scene.highlightedLines, theme),
       walks: buildPath(scene.walks),
     }),
-    [colors, scene],
+    [scene, theme],
   );
   const hasHighlight = paths.highlighted.length > 0;
 

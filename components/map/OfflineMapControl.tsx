@@ -83,7 +83,7 @@ export function OfflineMapControl({ island }: { island: { id: string; name: stri
   const subtitle = hasFailed ? t('map.offline.failed') : estimate;
   return (
     <Touchable
-      label={`${title}, ${subtitle}`}
+      label={`${title}, ${subtitle}, ${island.name}`}
       onPress={() => offlineMapStore.saveMap(island.id)}
       style={styles.row}
     >

@@ -10,7 +10,7 @@ import {
 import { toScreenPoint, type Camera, type Size } from '../../lib/map/camera';
 import type { PlacedMarker } from '../../lib/map/markerLayout';
 import type { Point } from '../../lib/map/projection';
-import type { ThemeColors } from '../../lib/theme';
+import type { Theme } from '../../lib/theme/useTheme';
 import { getMapLineColor } from './mapLineColor';
 
 const HALO_WIDTH = 3.5;
@@ -40,7 +40,8 @@ export type MarkerStyler = (
 ) => MarkerDrawing[];
 
 /** With `hasHighlight`, the markers of the rest of the network recede. */
-export function createMarkerStyler(colors: ThemeColors, hasHighlight: boolean): MarkerStyler {
+export function createMarkerStyler(theme: Theme, hasHighlight: boolean): MarkerStyler {
+  const { colors } = theme;
   const paintByColor = new Map<string, SkPaint>();
   const lineColorByRouteColor = new Map<string | null, string>();
   const haloPaint = Skia.Paint();
@@ -64,7 +65,7 @@ export function createMarkerStyler(colors: ThemeColors, hasHighlight: boolean): 
     if (isSelected) return colors.primary;
     if (kind === 'network' && hasHighlight) return colors.mapMinorStop;
     if (kind === 'transfer' || kind === 'town' || !route) return colors.onSurface;
-    const lineColor = lineColorByRouteColor.get(route.color) ?? getMapLineColor(route.color, colors);
+    const lineColor = lineColorByRouteColor.get(route.color) ?? getMapLineColor(route.color, theme);
     lineColorByRouteColor.set(route.color, lineColor);
     return lineColor;
   }

@@ -1,5 +1,5 @@
 import { useCallback, useEffect, useRef, useState } from 'react';
-import { useAnimatedReaction, type SharedValue } from 'react-native-reanimated';
+import { useAnimatedReaction, type DerivedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
 import type { Camera } from '../../lib/map/camera';
@@ -7,7 +7,7 @@ import type { Camera } from '../../lib/map/camera';
 const SNAPSHOT_INTERVAL_MILLISECONDS = 150;
 
 /** Returns the camera as React state: throttled while it moves, and exact once it rests. */
-export function useCameraSnapshot(camera: SharedValue<Camera>, initialCamera: Camera): Camera {
+export function useCameraSnapshot(camera: DerivedValue<Camera>, initialCamera: Camera): Camera {
   const [snapshot, setSnapshot] = useState(initialCamera);
   const latestCameraRef = useRef(initialCamera);
   const timerRef = useRef<ReturnType<typeof setTimeout>>(undefined);

@@ -1,6 +1,13 @@
 import { useMemo } from 'react';
 import { Gesture } from 'react-native-gesture-handler';
-import { Easing, useAnimatedReaction, useSharedValue, withDecay, withTiming } from 'react-native-reanimated';
+import {
+  cancelAnimation,
+  Easing,
+  useDerivedValue,
+  useSharedValue,
+  withDecay,
+  withTiming,
+} from 'react-native-reanimated';
 import { scheduleOnRN, scheduleOnUI } from 'react-native-worklets';
 
 import {
@@ -19,6 +26,17 @@ const MAX_TAP_DISTANCE = 12;
 const MAX_DOUBLE_TAP_DELAY_MILLISECONDS = 250;
 const MILLISECONDS_PER_SECOND = 1000;
 
+/** `to` is null while the camera is at `from`. */
+interface Transition {
+  from: Camera;
+  to: Camera | null;
+}
+
+function resolveCamera({ from, to }: Transition, progress: number, contentBox: Box, viewSize: Size): Camera {
+  'worklet';
+  return constrainCamera(to ? interpolateCamera(from, to, progress) : from, contentBox, viewSize);
+}
+
 interface MapCameraOptions {
   initialCamera: Camera;
   /** A part of this box always stays in view. */
@@ -28,51 +46,46 @@ interface MapCameraOptions {
 
 /**
  * Holds the camera on the UI thread, where gestures and animations move it without a React render.
- * Reanimated skips both kinds of animation under Reduce Motion.
+ * Reanimated skips transitions and momentum under Reduce Motion.
  */
 export function useMapCamera({ initialCamera, contentBox, viewSize }: MapCameraOptions) {
-  const camera = useSharedValue(initialCamera);
-  /** Null while a finger moves the camera. */
-  const transition = useSharedValue<{ from: Camera; to: Camera } | null>(null);
+  const transition = useSharedValue<Transition>({ from: initialCamera, to: null });
   const progress = useSharedValue(0);
   const isFitted = useSharedValue(true);
-
-  useAnimatedReaction(
-    () => {
-      const endpoints = transition.get();
-      return endpoints && interpolateCamera(endpoints.from, endpoints.to, progress.get());
-    },
-    (nextCamera) => {
-      if (nextCamera) camera.set(constrainCamera(nextCamera, contentBox, viewSize));
-    },
-  );
+  // Reanimated updates a derived value before its dependents, so lines and markers move in the same frame.
+  const camera = useDerivedValue(() => resolveCamera(transition.get(), progress.get(), contentBox, viewSize));
 
   return useMemo(() => {
-    const moveCamera = (nextCamera: Camera) => {
+    // `camera` changes once a frame, but a pan and a pinch can both report within one.
+    const getCamera = () => {
       'worklet';
-      transition.set(null);
-      isFitted.set(false);
-      camera.set(constrainCamera(nextCamera, contentBox, viewSize));
+      return resolveCamera(transition.get(), progress.get(), contentBox, viewSize);
+    };
+
+    const holdCamera = (heldCamera: Camera) => {
+      'worklet';
+      cancelAnimation(progress);
+      transition.set({ from: heldCamera, to: null });
     };
 
     const animateCamera = (targetCamera: Camera, isFittedTarget: boolean) => {
       'worklet';
       isFitted.set(isFittedTarget);
-      transition.set({ from: camera.get(), to: targetCamera });
+      transition.set({ from: getCamera(), to: targetCamera });
       progress.set(0);
       progress.set(withTiming(1, TRANSITION_TIMING));
     };
 
     const animateZoom = (screenPoint: Point, zoomDelta: number) => {
       'worklet';
-      animateCamera(zoomAboutPoint(camera.get(), screenPoint, zoomDelta, viewSize), false);
+      animateCamera(zoomAboutPoint(getCamera(), screenPoint, zoomDelta, viewSize), false);
     };
 
     // `progress` counts milliseconds of travel at the release velocity, so the transition is extrapolated.
     const startMomentum = (velocity: Point) => {
       'worklet';
       const step = { x: velocity.x / MILLISECONDS_PER_SECOND, y: velocity.y / MILLISECONDS_PER_SECOND };
-      transition.set({ from: camera.get(), to: panCamera(camera.get(), step) });
+      transition.set({ from: getCamera(), to: panCamera(getCamera(), step) });
       progress.set(0);
       progress.set(withDecay({ velocity: MILLISECONDS_PER_SECOND }));
     };
@@ -84,21 +97,23 @@ export function useMapCamera({ initialCamera, contentBox, viewSize }: MapCameraO
 
     const revealPoint = (mapPoint: Point, screenBox: Box) => {
       'worklet';
-      const targetCamera = bringIntoView(camera.get(), mapPoint, screenBox, viewSize);
+      const targetCamera = bringIntoView(getCamera(), mapPoint, screenBox, viewSize);
       if (targetCamera) animateCamera(targetCamera, false);
     };
 
     /** `onTap` runs on the JavaScript thread, with the camera as it was at the tap. */
     function createGesture(onTap: (screenPoint: Point, tapCamera: Camera) => void) {
       const pan = Gesture.Pan()
-        .withTestId('map-pan')
         .averageTouches(true)
-        .onBegin(() => transition.set(null))
-        .onChange(({ changeX, changeY }) => moveCamera(panCamera(camera.get(), { x: changeX, y: changeY })))
+        .onBegin(() => holdCamera(getCamera()))
+        .onStart(() => isFitted.set(false))
+        .onChange(({ changeX, changeY }) => holdCamera(panCamera(getCamera(), { x: changeX, y: changeY })))
         .onEnd(({ velocityX, velocityY }) => startMomentum({ x: velocityX, y: velocityY }));
-      const pinch = Gesture.Pinch().onChange(({ focalX, focalY, scaleChange }) =>
-        moveCamera(zoomAboutPoint(camera.get(), { x: focalX, y: focalY }, Math.log2(scaleChange), viewSize)),
-      );
+      const pinch = Gesture.Pinch()
+        .onStart(() => isFitted.set(false))
+        .onChange(({ focalX, focalY, scaleChange }) =>
+          holdCamera(zoomAboutPoint(getCamera(), { x: focalX, y: focalY }, Math.log2(scaleChange), viewSize)),
+        );
       const doubleTap = Gesture.Tap()
         .numberOfTaps(2)
         .maxDelay(MAX_DOUBLE_TAP_DELAY_MILLISECONDS)
@@ -106,7 +121,7 @@ export function useMapCamera({ initialCamera, contentBox, viewSize }: MapCameraO
       const tap = Gesture.Tap()
         .withTestId('map-tap')
         .maxDistance(MAX_TAP_DISTANCE)
-        .onStart(({ x, y }) => scheduleOnRN(onTap, { x, y }, camera.get()));
+        .onStart(({ x, y }) => scheduleOnRN(onTap, { x, y }, getCamera()));
       return Gesture.Race(Gesture.Simultaneous(pan, pinch), Gesture.Exclusive(doubleTap, tap));
     }
 

@@ -2,7 +2,7 @@ import { Inter_600SemiBold } from '@expo-google-fonts/inter/600SemiBold';
 import { Skia, useFont, type SkFont } from '@shopify/react-native-skia';
 import { useMemo } from 'react';
 import { useWindowDimensions } from 'react-native';
-import { useDerivedValue, type SharedValue } from 'react-native-reanimated';
+import { useDerivedValue, type DerivedValue } from 'react-native-reanimated';
 
 import type { Camera, Size } from '../../lib/map/camera';
 import type { MapScene } from '../../lib/map/mapScene';
@@ -40,10 +40,10 @@ function measureText(text: string, font: SkFont): Size {
  */
 export function useMarkers(
   scene: MapScene,
-  liveCamera: SharedValue<Camera>,
+  liveCamera: DerivedValue<Camera>,
   options: Omit<MarkerLayoutOptions, 'measureLabel'>,
 ) {
-  const { colors } = useTheme();
+  const theme = useTheme();
   const fonts = useLabelFonts();
   const { camera, viewSize, selectedStopId, labelArea, controlBoxes } = options;
 
@@ -54,8 +54,8 @@ export function useMarkers(
   }, [camera, controlBoxes, fonts, labelArea, scene, selectedStopId, viewSize]);
 
   const styleMarkers = useMemo(
-    () => createMarkerStyler(colors, scene.highlightedLines.length > 0),
-    [colors, scene],
+    () => createMarkerStyler(theme, scene.highlightedLines.length > 0),
+    [scene, theme],
   );
   const drawings = useMemo(() => styleMarkers(placedMarkers, fonts), [fonts, placedMarkers, styleMarkers]);
   const recorder = useMemo(() => Skia.PictureRecorder(), []);

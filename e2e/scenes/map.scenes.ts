@@ -32,6 +32,14 @@ export const scenes: Scene[] = [
     name: 'map-town',
     arrange: (context) =>
       openFullMap(context, {
+        islands: ['faial'],
+        url: '/map?subject=stop&islandId=faial&stopId=avenida-marina',
+      }),
+  },
+  {
+    name: 'map-stop',
+    arrange: (context) =>
+      openFullMap(context, {
         url: '/map?subject=stop&islandId=pico&stopId=madalena',
       }),
   },
@@ -45,6 +53,17 @@ export const scenes: Scene[] = [
       openFullMap(context, {
         islands: ['sao-miguel'],
         url: getItineraryMapUrl(context.app.getPublishedDataset('sao-miguel'), 'sete-cidades', 'furnas'),
+      }),
+  },
+  {
+    name: 'map-walk',
+    arrange: (context) =>
+      openFullMap(context, {
+        url: getItineraryMapUrl(
+          context.app.getPublishedDataset('pico'),
+          'gare-maritima-da-madalena',
+          'criacao-velha',
+        ),
       }),
   },
   {

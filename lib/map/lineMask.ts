@@ -1,5 +1,5 @@
 import { getVisibleBox, toScreenPoint, type Camera, type Size } from './camera';
-import { getDistance, interpolatePoint, type Box, type Point } from './projection';
+import { getDistance, getScale, type Box, type Point } from './projection';
 import type { Polyline } from './routeGeometry';
 
 /** In screen points. */
@@ -21,13 +21,18 @@ export class LineMask {
   /** Sets the cells under `polylines`, which are in map units, to `cost`. */
   addPolylines(polylines: readonly Polyline[], cost: number): void {
     const { left, top, right, bottom } = getVisibleBox(this.camera, this.viewSize, 0);
+    const minSpan = (3 * CELL_SIZE) / getScale(this.camera.zoom);
     for (const polyline of polylines) {
+      let start = polyline[0];
       for (let index = 1; index < polyline.length; index++) {
-        const start = polyline[index - 1];
         const end = polyline[index];
+        // Zoomed out, most segments are shorter than a cell. Merging them keeps the work in step with the pixels.
+        const span = Math.abs(end.x - start.x) + Math.abs(end.y - start.y);
+        if (span < minSpan && index < polyline.length - 1) continue;
         const isBesideView = (start.x < left && end.x < left) || (start.x > right && end.x > right);
         const isAboveOrBelowView = (start.y < top && end.y < top) || (start.y > bottom && end.y > bottom);
         if (!isBesideView && !isAboveOrBelowView) this.addSegment(start, end, cost);
+        start = end;
       }
     }
   }
@@ -49,7 +54,8 @@ export class LineMask {
     const end = toScreenPoint(mapEnd, camera, viewSize);
     const stepCount = Math.ceil(getDistance(start, end) / CELL_SIZE) || 1;
     for (let step = 0; step <= stepCount; step++) {
-      const { x, y } = interpolatePoint(start, end, step / stepCount);
+      const x = start.x + ((end.x - start.x) * step) / stepCount;
+      const y = start.y + ((end.y - start.y) * step) / stepCount;
       if (x < 0 || x >= viewSize.width || y < 0 || y >= viewSize.height) continue;
       this.cells[Math.floor(y / CELL_SIZE) * this.columnCount + Math.floor(x / CELL_SIZE)] = cost;
     }

@@ -1,4 +1,4 @@
-import { getVisibleBox, toScreenPoint, type Camera, type Size } from './camera';
+import { getBoxCentre, getVisibleBox, toScreenPoint, type Camera, type Size } from './camera';
 import { LineMask } from './lineMask';
 import type { MapScene, Marker, MarkerKind } from './mapScene';
 import { expandBox, getDistance, isInsideBox, type Box, type Point } from './projection';
@@ -22,12 +22,14 @@ const LABEL_GAP = 4;
 const LABEL_PADDING = 6;
 /** A lesser marker gets no label this close to a labelled one, where it would be unclear whose label it is. */
 const MIN_LABELLED_DISTANCE = 54;
-const MAX_SHORT_NAME_ZOOM = 12;
+const MAX_OVERVIEW_ZOOM = 12;
 /** Bounds the work of one layout. */
 const MAX_LABEL_CANDIDATES = 60;
 const NETWORK_LINE_COST = 1;
 const HIGHLIGHTED_LINE_COST = 50;
-/** Directions from a marker to its label, in order of preference. */
+/** Below the cost of one cell of a line, so that it only breaks ties. */
+const MAX_INLAND_COST = 0.9;
+/** Directions from a marker to its label. */
 const LABEL_DIRECTIONS = [
   [1, 0],
   [-1, 0],
@@ -113,7 +115,7 @@ function listScreenMarkers(
     const box = translateBox({ left: -radius, top: -radius, right: radius, bottom: radius }, position);
     if (!isProminent && occupiedBoxes.some((other) => isOverlapping(box, other))) continue;
     if (isSelected || marker.kind !== 'network') occupiedBoxes.push(box);
-    const labelText = !isSelected && camera.zoom < MAX_SHORT_NAME_ZOOM ? getShortName(marker) : marker.name;
+    const labelText = !isSelected && camera.zoom < MAX_OVERVIEW_ZOOM ? getShortName(marker) : marker.name;
     screenMarkers.push({
       placed: { marker, radius, isSelected, isProminent, labelText, labelBox: null },
       position,
@@ -121,6 +123,25 @@ function listScreenMarkers(
     });
   }
   return screenMarkers;
+}
+
+/** Most stops are on the coast, where a label reads best over the sea. This is 0 straight away from the island. */
+function getInlandCost(marker: Marker, direction: Point, islandBox: Box): number {
+  const centre = getBoxCentre(islandBox);
+  // The normal of the ellipse in `islandBox` that passes through the marker.
+  const normalX = (marker.x - centre.x) / (islandBox.right - islandBox.left) ** 2;
+  const normalY = (marker.y - centre.y) / (islandBox.bottom - islandBox.top) ** 2;
+  const angle = Math.atan2(direction.y, direction.x) - Math.atan2(normalY, normalX);
+  return (MAX_INLAND_COST * (1 - Math.cos(angle))) / 2;
+}
+
+/** Returns the cost from which a marker goes without a label. */
+function getCostLimit({ marker, isProminent }: PlacedMarker, scene: MapScene, zoom: number): number {
+  if (isProminent) return Infinity;
+  // In an overview, a stop beside the highlight is labelled only over the sea, where it does not compete.
+  const isContext =
+    marker.kind === 'network' && scene.highlightedLines.length > 0 && zoom < MAX_OVERVIEW_ZOOM;
+  return isContext ? MAX_INLAND_COST / 2 : HIGHLIGHTED_LINE_COST;
 }
 
 function createLineMask({ networkLines, highlightedLines, walks }: MapScene, camera: Camera, viewSize: Size) {
@@ -148,8 +169,10 @@ export function layoutMarkers(scene: MapScene, options: MarkerLayoutOptions): Pl
       box.bottom <= labelArea.bottom;
     if (!isInsideArea || reservedBoxes.some((other) => isOverlapping(box, other))) return Infinity;
     let cost = lineMask.getCost(box);
+    // A label that almost touches another marker would read as that marker's.
+    const clearanceBox = expandBox(box, LABEL_GAP);
     for (const other of screenMarkers) {
-      if (other === owner || !isOverlapping(box, other.box)) continue;
+      if (other === owner || !isOverlapping(clearanceBox, other.box)) continue;
       if (other.placed.isProminent || !owner.placed.isProminent) return Infinity;
       cost += HIGHLIGHTED_LINE_COST;
     }
@@ -165,14 +188,15 @@ export function layoutMarkers(scene: MapScene, options: MarkerLayoutOptions): Pl
     const isRepeated = labelledMarkers.some((other) => other.placed.labelText === placed.labelText);
     if (isRepeated || (isCrowded && !placed.isProminent)) continue;
     const size = measureLabel(placed.labelText, placed.isProminent);
-    let minCost = placed.isProminent ? Infinity : HIGHLIGHTED_LINE_COST;
+    let minCost = getCostLimit(placed, scene, camera.zoom);
     for (const direction of LABEL_DIRECTIONS) {
       const labelBox = getLabelBox(direction, placed.radius, size);
-      const cost = getPlacementCost(translateBox(labelBox, position), owner);
+      const cost =
+        getPlacementCost(translateBox(labelBox, position), owner) +
+        getInlandCost(placed.marker, direction, scene.contentBox);
       if (cost >= minCost) continue;
       minCost = cost;
       placed.labelBox = labelBox;
-      if (cost === 0) break;
     }
     if (!placed.labelBox) continue;
     reservedBoxes.push(expandBox(translateBox(placed.labelBox, position), LABEL_PADDING));
