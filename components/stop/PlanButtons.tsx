@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { usePlanForm, type NamedLocation } from '../../lib/plan-form/PlanFormProvider';
+import { spacing } from '../../lib/theme';
 import type { ServiceDate } from '../../lib/timetable/calendar';
 import { isSameLocation } from '../../lib/timetable/locationRef';
 import { Button } from '../ui';
@@ -44,5 +45,5 @@ export function PlanButtons({ location, date }: PlanButtonsProps) {
 }
 
 const styles = StyleSheet.create({
-  button: { flexGrow: 1, flexShrink: 1, minWidth: '45%' },
+  button: { flexGrow: 1, flexShrink: 1, minWidth: '45%', paddingHorizontal: spacing.sm },
 });
