@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { useIslands } from '../../lib/datasets';
 import type { InstalledDataset } from '../../lib/datasets/datasetFiles';
 import { useDependencies } from '../../lib/dependencies/appDependencies';
-import { spacing, useIsTextLarge } from '../../lib/theme';
+import { spacing, useIsTextCramped } from '../../lib/theme';
 import { OperatorContact } from '../itinerary/OperatorContact';
 import {
   AppText,
@@ -59,7 +59,7 @@ export function AboutScreen() {
   const { t } = useTranslation();
   const { tileSource } = useDependencies();
   const { islands } = useIslands();
-  const isTextLarge = useIsTextLarge();
+  const isTextCramped = useIsTextCramped();
   const appVersion = Constants.expoConfig?.version;
   const tileCredits = tileSource ? [tileSource.attribution] : [];
   return (
@@ -69,7 +69,7 @@ export function AboutScreen() {
         <RowGroup>
           {NOTES.map(({ name, icon }) => (
             <View key={name} style={styles.note}>
-              {!isTextLarge && <IconCircle name={icon} />}
+              {!isTextCramped && <IconCircle name={icon} />}
               <View style={styles.noteText}>
                 <AppText role="heading" variant="bodyStrong">
                   {t(`more.about.${name}.title`)}

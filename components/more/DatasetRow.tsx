@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { getDatasetErrorMessage, type IslandView } from '../../lib/datasets';
 import { getUpdateStatus } from '../../lib/datasets/updatePolicy';
 import { useFormatters } from '../../lib/i18n/useFormatters';
-import { radii, spacing, useIsTextLarge, useTheme, type ColorToken } from '../../lib/theme';
+import { radii, spacing, useIsTextCramped, useTheme, type ColorToken } from '../../lib/theme';
 import { getValidityStatus, type ServiceDate } from '../../lib/timetable/calendar';
 import { AppText, Badge, Icon, IconCircle, IslandSilhouette, ProgressBar, Touchable } from '../ui';
 
@@ -49,7 +49,7 @@ function useDatasetStatus(island: IslandView, today: ServiceDate) {
 export function DatasetRow({ island, today, onPress }: DatasetRowProps) {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const isTextLarge = useIsTextLarge();
+  const isTextCramped = useIsTextCramped();
   const { lines, badges } = useDatasetStatus(island, today);
   const { name, installed, progress } = island;
   const isDownloadable = !installed && progress === null && !island.isUnpublished;
@@ -62,7 +62,7 @@ export function DatasetRow({ island, today, onPress }: DatasetRowProps) {
         onPress={onPress}
         style={styles.row}
       >
-        {!isTextLarge && (
+        {!isTextCramped && (
           <View style={[styles.tile, { backgroundColor: colors.islandContainer }]}>
             <IslandSilhouette outline={island.outline} width={38} height={32} />
           </View>

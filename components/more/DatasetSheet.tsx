@@ -5,17 +5,17 @@ import { StyleSheet, View } from 'react-native';
 import { useIslandDownload } from '../../lib/datasets';
 import type { InstalledDataset } from '../../lib/datasets/datasetFiles';
 import { useFormatters } from '../../lib/i18n/useFormatters';
-import { spacing, useIsTextLarge } from '../../lib/theme';
+import { spacing, useIsTextCramped } from '../../lib/theme';
 import { AppText, BottomSheet, Button, Divider, SampleNotice, useShowToast } from '../ui';
 
 function DetailRow({ name, value, note }: { name: string; value: string; note?: string }) {
-  const isTextLarge = useIsTextLarge();
+  const isTextCramped = useIsTextCramped();
   return (
-    <View accessible style={!isTextLarge && styles.row}>
+    <View accessible style={!isTextCramped && styles.row}>
       <AppText variant="small" color="onSurfaceMuted" style={styles.name}>
         {name}
       </AppText>
-      <View style={!isTextLarge && styles.value}>
+      <View style={!isTextCramped && styles.value}>
         <AppText variant="smallMedium">{value}</AppText>
         {note !== undefined && (
           <AppText variant="caption" color="onSurfaceMuted">

@@ -30,7 +30,7 @@ function describeResult(result: UpdateCheckResult, t: TFunction): ToastOptions {
     const islands = joinIslandNames(status);
     if (islands !== '') return { message: t(`more.updates.${status}`, { islands }) };
   }
-  return { message: t('more.updates.upToDate') };
+  return { message: t('more.updates.nothingNewer') };
 }
 
 export function UpdateCheckRow({ today }: { today: ServiceDate }) {

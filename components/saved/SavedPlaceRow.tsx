@@ -12,7 +12,7 @@ import { usePlanForm } from '../../lib/plan-form/PlanFormProvider';
 import { requireLocation } from '../../lib/planner/endpoints';
 import type { SavedPlace } from '../../lib/saved-items';
 import { relinkSavedPlace } from '../../lib/saved-items/relinking';
-import { spacing, useIsTextLarge } from '../../lib/theme';
+import { spacing, useIsTextCramped } from '../../lib/theme';
 import { findNextDeparture } from '../../lib/timetable/departures';
 import { AppText, Badge, IconCircle, TimeSentence, useShowToast } from '../ui';
 import { SavedItemRow } from './SavedItemRow';
@@ -43,7 +43,7 @@ export const SavedPlaceRow = memo(function SavedPlaceRow({ place, onEdit, onDele
   const { t } = useTranslation();
   const { formatDate, formatSpokenSentence } = useFormatters();
   const router = useRouter();
-  const isTextLarge = useIsTextLarge();
+  const isTextCramped = useIsTextCramped();
   const showToast = useShowToast();
   const { updateForm } = usePlanForm();
   const { location, flag, next, isSample, today } = usePlaceStatus(place);
@@ -77,7 +77,7 @@ export const SavedPlaceRow = memo(function SavedPlaceRow({ place, onEdit, onDele
       label={place.label}
       labelVariant="bodyStrong"
       spokenSummary={[formatSpokenSentence(summary, times ?? {}), badge].filter(Boolean).join(', ')}
-      leading={!isTextLarge && <IconCircle name="star" />}
+      leading={!isTextCramped && <IconCircle name="star" />}
       onOpen={openPlace}
       onEdit={() => onEdit(place)}
       onDelete={() => onDelete(place)}

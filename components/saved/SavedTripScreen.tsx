@@ -2,13 +2,13 @@ import { useRouter } from 'expo-router';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useAzoresToday } from '../../lib/clock/useAzoresNow';
+import { useAzoresNow } from '../../lib/clock/useAzoresNow';
 import { useIslandDownload, useIslands, useTimetable } from '../../lib/datasets';
 import { useFormatters } from '../../lib/i18n/useFormatters';
 import { useSavedTrips, type SavedTrip } from '../../lib/saved-items';
 import { relinkSnapshot } from '../../lib/saved-items/relinking';
 import { relinkEndpoints, resolveSavedTrip } from '../../lib/saved-items/tripResolution';
-import { isPastTrip } from '../../lib/saved-items/tripSchedule';
+import { countMinutesUntil } from '../../lib/saved-items/tripSchedule';
 import type { Timetable } from '../../lib/timetable/timetable';
 import { NetworkStatusBanner } from '../islands/NetworkStatusBanner';
 import { ItineraryView } from '../itinerary/ItineraryView';
@@ -59,7 +59,8 @@ function ResolvedTrip({ trip, timetable }: { trip: SavedTrip; timetable: Timetab
   const { t } = useTranslation();
   const { formatValidityMessage } = useFormatters();
   const router = useRouter();
-  const today = useAzoresToday();
+  const now = useAzoresNow();
+  const today = now.date;
   const resolution = useMemo(() => resolveSavedTrip(trip, timetable, today), [timetable, today, trip]);
   const { island } = timetable;
   const isExpired = today > island.validTo;
@@ -72,7 +73,7 @@ function ResolvedTrip({ trip, timetable }: { trip: SavedTrip; timetable: Timetab
     const notice = (
       <>
         {status === 'changed' && <TripChangeNotice snapshot={trip.legsSnapshot} detail={detail} />}
-        {isPastTrip(trip, today) && (
+        {countMinutesUntil(trip.date, itinerary.arrivalMinutes, now) < 0 && (
           <>
             <Notice icon="time-outline" tone="neutral" message={t('saved.trip.past')} />
             {anotherDayButton}

@@ -11,7 +11,7 @@ import { useSavedTrips, type SavedTrip } from '../../lib/saved-items';
 import { getArrival, getDeparture } from '../../lib/saved-items/snapshot';
 import { summarizeSavedTrip, type SavedTripSummary } from '../../lib/saved-items/tripResolution';
 import { countMinutesUntil, isTripOnDate, selectCurrentTrip } from '../../lib/saved-items/tripSchedule';
-import { spacing, useIsTextLarge } from '../../lib/theme';
+import { spacing, useIsTextCramped } from '../../lib/theme';
 import type { AzoresTime } from '../../lib/timetable/calendar';
 import { AppText, Icon, IconCircle, TimeSentence, TouchableCard } from '../ui';
 import { listTripWarnings, TripTimes, useSpokenTripTimes } from './TripTimes';
@@ -26,7 +26,7 @@ function CountdownCard({ trip, summary, now }: CountdownCardProps) {
   const { t } = useTranslation();
   const { formatDuration, formatSpokenDuration, formatSpokenSentence } = useFormatters();
   const router = useRouter();
-  const isTextLarge = useIsTextLarge();
+  const isTextCramped = useIsTextCramped();
   const tripTimes = { detail: summary.detail, warnings: listTripWarnings(summary, t) };
   const spokenTimes = useSpokenTripTimes(tripTimes);
   const departure = getDeparture(summary.detail);
@@ -50,7 +50,7 @@ function CountdownCard({ trip, summary, now }: CountdownCardProps) {
       onPress={() => router.push(createSavedTripLink(trip.id))}
     >
       <View style={styles.header}>
-        {!isTextLarge && <IconCircle name="star" tone="hero" />}
+        {!isTextCramped && <IconCircle name="star" tone="hero" />}
         <View style={styles.title}>
           <AppText variant="overline" color="heroAccent">
             {t('saved.today.heading')}

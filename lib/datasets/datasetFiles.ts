@@ -106,7 +106,7 @@ export async function uninstallDatasetFile(fileStorage: FileStorage, islandId: s
   await deleteUnusedFiles(fileStorage, islandId, null);
 }
 
-export interface StoredDataset {
+interface StoredDataset {
   islandId: string;
   /** Null when the pointer is unreadable. */
   installed: InstalledDataset | null;

@@ -1,4 +1,4 @@
 export { getDatasetErrorMessage, isConnectionError, type DatasetError } from './datasetError';
 export { useIslandDownload, useIslands, type IslandView } from './useIslands';
-export { useInstalledTimetables, useTimetable, type TimetableState } from './useTimetable';
+export { useInstalledTimetables, useTimetable } from './useTimetable';
 export { useUpdateCheck, type UpdateCheckResult } from './useUpdateCheck';

@@ -3,7 +3,7 @@ import { DATASET_FORMAT_VERSION, MAX_DATASET_BYTES } from '../timetable/datasetS
 import { DatasetError } from './datasetError';
 import type { ManifestEntry } from './manifestSchema';
 
-export type UpdateStatus = 'current' | 'available' | 'postponed';
+type UpdateStatus = 'current' | 'available' | 'postponed';
 
 /** A version that starts after `today` is postponed while the installed one has times for `today`. */
 export function getUpdateStatus(

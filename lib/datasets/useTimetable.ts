@@ -4,7 +4,7 @@ import { useAppStores } from '../app-state/appStores';
 import type { Timetable } from '../timetable/timetable';
 import { EMPTY_ISLAND_STATE, type DatasetStore } from './datasetStore';
 
-export type TimetableState =
+type TimetableState =
   { status: 'loading' | 'missing' | 'damaged'; timetable: null } | { status: 'ready'; timetable: Timetable };
 
 type UnavailableStatus = Exclude<TimetableState['status'], 'ready'>;

@@ -1,6 +1,6 @@
 import type { ItineraryDetail, LegDetail, Waypoint } from '../planner/types';
 
-export type BusLegDetail = Extract<LegDetail, { type: 'bus' }>;
+type BusLegDetail = Extract<LegDetail, { type: 'bus' }>;
 
 export function getDeparture({ legs }: ItineraryDetail): Waypoint {
   return legs[0].from;

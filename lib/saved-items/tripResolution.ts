@@ -11,7 +11,7 @@ import { getArrival, getDeparture, listBusLegs } from './snapshot';
 const MAX_RETIMING_MINUTES = 30;
 const MAX_ALTERNATIVE_COUNT = 3;
 
-export type SavedTripResolution =
+type SavedTripResolution =
   | { status: 'unchanged' | 'changed'; query: PlanQuery; itinerary: Itinerary; detail: ItineraryDetail }
   /** `query` is null, and there is no alternative, when the origin or destination is no longer served. */
   | { status: 'outdated'; query: PlanQuery | null; alternatives: Itinerary[] }

@@ -20,7 +20,7 @@ function getCalendarDate(date: ServiceDate, minutes: number): ServiceDate {
 }
 
 /** A trip that arrives after midnight is past only when that next date has ended. */
-export function isPastTrip({ date, legsSnapshot }: SavedTrip, today: ServiceDate): boolean {
+function isPastTrip({ date, legsSnapshot }: SavedTrip, today: ServiceDate): boolean {
   return getCalendarDate(date, getArrival(legsSnapshot).minutes) < today;
 }
 

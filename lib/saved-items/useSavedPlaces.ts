@@ -8,7 +8,7 @@ import { createSavedPlace } from './createSavedItems';
 import { isSavedPlaceAt, relinkSavedPlace } from './relinking';
 import type { SavedPlace } from './savedItemSchemas';
 
-export interface LinkedSavedPlace {
+interface LinkedSavedPlace {
   place: SavedPlace;
   location: LocationRef;
 }

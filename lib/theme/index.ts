@@ -12,4 +12,3 @@ export {
 } from './tokens';
 export { useIsTextCramped } from './useIsTextCramped';
 export { useTheme } from './useTheme';
-export { useIsTextLarge } from './useIsTextLarge';

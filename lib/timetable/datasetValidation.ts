@@ -15,7 +15,7 @@ import {
   type Service,
 } from './datasetSchema';
 
-export type DatasetValidationCode = 'unsupportedFormat' | 'tooLarge' | 'invalid';
+type DatasetValidationCode = 'unsupportedFormat' | 'tooLarge' | 'invalid';
 
 export class DatasetValidationError extends Error {
   readonly code: DatasetValidationCode;

@@ -29,7 +29,7 @@ describe('Check for updates', () => {
     expect(screen.queryByRole('button', { name: INSTALLED_ROW_NAME })).toBeNull();
 
     await pressButton('Check for updates');
-    expect(screen.getByRole('alert')).toHaveTextContent('Your timetables are up to date');
+    expect(screen.getByRole('alert')).toHaveTextContent('No newer timetable is available');
   });
 
   it('shows the progress of a stalled file, and gives up after 20 seconds', async () => {

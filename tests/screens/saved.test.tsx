@@ -208,8 +208,8 @@ describe('a saved trip', () => {
     expect(screen.queryByText('May be outdated')).toBeNull();
   });
 
-  it('offers another day when it is in the past', async () => {
-    await renderSaved([TRIP], { now: '2027-01-14T09:00:00-01:00' });
+  it('offers another day once its arrival time has passed', async () => {
+    await renderSaved([TRIP], { now: '2027-01-12T11:02:00-01:00' });
     await pressButton(TRIP_ROW_NAME);
     await pressButton('Plan another day');
     await pickDate('2027-01-19');

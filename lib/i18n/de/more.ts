@@ -47,7 +47,7 @@ export const more: Translations['more'] = {
     checking: 'Wird geprüft …',
     neverChecked: 'Noch nicht geprüft',
     lastChecked: 'Zuletzt geprüft: {{date}}',
-    upToDate: 'Deine Fahrpläne sind aktuell',
+    nothingNewer: 'Es gibt keinen neueren Fahrplan',
     updated: 'Aktualisiert: {{islands}}',
     postponed: 'Ein neuer Fahrplan für {{islands}} wird installiert, sobald er gilt',
     failed: '{{islands}}: Update fehlgeschlagen. {{reason}}',

@@ -45,7 +45,7 @@ export const more = {
     checking: 'Checking…',
     neverChecked: 'Not checked yet',
     lastChecked: 'Last checked: {{date}}',
-    upToDate: 'Your timetables are up to date',
+    nothingNewer: 'No newer timetable is available',
     updated: 'Updated: {{islands}}',
     postponed: 'A new timetable for {{islands}} will be installed when it starts',
     failed: 'Could not update {{islands}}. {{reason}}',

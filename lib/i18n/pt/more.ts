@@ -47,7 +47,7 @@ export const more: Translations['more'] = {
     checking: 'A procurar…',
     neverChecked: 'Ainda não verificado',
     lastChecked: 'Última verificação: {{date}}',
-    upToDate: 'Os seus horários estão atualizados',
+    nothingNewer: 'Não há horários mais recentes',
     updated: 'Atualizado: {{islands}}',
     postponed: 'Um novo horário ({{islands}}) será instalado quando começar',
     failed: 'Não foi possível atualizar {{islands}}. {{reason}}',
