@@ -11,6 +11,8 @@ import { radii, spacing, useTheme } from '../../lib/theme';
 import { AppText, IconButton, SheetHandle, type IconName } from '../ui';
 
 const MAX_HEIGHT_FRACTION = 0.56;
+/** The title does not scroll, so it must leave room for the content. */
+const MAX_TITLE_FONT_SCALE = 1.3;
 const SWIPE_DISTANCE = 32;
 const RETURN_TIMING = { duration: 180 };
 
@@ -71,7 +73,7 @@ export function MapSheet({ title, action, onHeightChange, children }: MapSheetPr
                 role="heading"
                 aria-live="polite"
                 variant="cardTitle"
-                numberOfLines={3}
+                maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}
                 style={styles.title}
               >
                 {title}
@@ -108,7 +110,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.md,
     paddingHorizontal: spacing.screenMargin,
-    paddingBottom: spacing.xs,
+    paddingVertical: spacing.xs,
   },
   title: { flex: 1 },
 });

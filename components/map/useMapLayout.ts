@@ -20,10 +20,12 @@ export function useMapLayout(sheetHeight: number) {
     const controlsTop = topInset + spacing.sm;
     const bottom = height - sheetHeight - ATTRIBUTION_HEIGHT;
     const labelArea: Box = { left: spacing.xs, top: topInset, right: width - spacing.xs, bottom };
+    // Above a tall sheet, whatever is fitted lies level with the zoom buttons.
+    const isLevelWithControls = bottom < controlsTop + 2 * CONTROL_COLUMN_HEIGHT;
     const fitArea: Box = {
       left: spacing.xl,
       top: controlsTop + MIN_TOUCH_TARGET + spacing.xl,
-      right: width - spacing.xl,
+      right: width - spacing.xl - (isLevelWithControls ? CONTROL_WIDTH : 0),
       bottom: bottom - spacing.lg,
     };
     const controlBoxes: Box[] = [

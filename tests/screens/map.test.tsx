@@ -139,7 +139,7 @@ describe('the full map', () => {
   test('a tap away from every stop closes the sheet of a stop', async () => {
     await renderApp({ ...WITH_PASS, url: STOP_MAP_URL });
     expect(screen.getByRole('heading', { name: 'Madalena' })).toBeOnTheScreen();
-    await act(async () => fireGestureHandler(getByGestureTestId('map-tap'), [{ x: 1, y: 1 }]));
+    await act(async () => fireGestureHandler(getByGestureTestId('map-tap'), [{ x: 300, y: 500 }]));
     await advanceTimers(50);
     expect(screen.getByRole('heading', { name: 'Pico' })).toBeOnTheScreen();
   });

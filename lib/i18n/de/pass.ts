@@ -9,7 +9,7 @@ export const pass: Translations['pass'] = {
     support: 'Eine einmalige Zahlung, die die App unterstützt',
   },
   purchase: 'Pass kaufen',
-  restore: 'Kauf wiederherstellen',
+  restore: 'Kauf wieder\u00ADherstellen',
   unavailable: 'Käufe sind gerade nicht möglich',
   unavailableNote: 'Fahrpläne, Suche und Planung bleiben kostenlos.',
   purchased: 'Danke! Die ganze Karte ist freigeschaltet.',
