@@ -42,11 +42,6 @@ export class AppDriver {
     this.network.scenario = scenario;
   }
 
-  /** Replaces the server's list of datasets, for this test only. */
-  publishDatasets(datasets: readonly Dataset[]): void {
-    this.network.datasets = datasets;
-  }
-
   /** Replaces everything that the app has stored, then starts it. */
   async open(options: LaunchOptions = {}): Promise<void> {
     this.now = options.now ?? TEST_TIME;

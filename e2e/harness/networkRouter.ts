@@ -4,9 +4,8 @@ import type { Route } from '@playwright/test';
 
 import { FakeStore } from '../../dev/billing/fakeStore';
 import { SCENARIO_HEADER } from '../../dev/controls/datasetControls';
-import { createScenarioResponse, type DatasetScenario } from '../../dev/controls/datasetScenarios';
+import type { DatasetScenario } from '../../dev/controls/datasetScenarios';
 import type { Billing } from '../../lib/billing/billing';
-import type { Dataset } from '../../lib/timetable/datasetSchema';
 import { SERVER_URLS } from './environment';
 
 const CORS_HEADERS = { 'access-control-allow-origin': '*' };
@@ -15,8 +14,6 @@ const CORS_HEADERS = { 'access-control-allow-origin': '*' };
 export class NetworkRouter {
   isOnline = true;
   scenario: DatasetScenario = { name: 'normal' };
-  /** When set, the test serves these in place of the dataset server. */
-  datasets: readonly Dataset[] | null = null;
   readonly store = new FakeStore();
   readonly unexpectedUrls: string[] = [];
 
@@ -27,18 +24,14 @@ export class NetworkRouter {
       return route.abort('blockedbyclient');
     }
     if (!this.isOnline) return route.abort('internetdisconnected');
-    if (origin === SERVER_URLS.datasetServerUrl) return this.handleDatasetRoute(route, pathname);
+    if (origin === SERVER_URLS.datasetServerUrl) return this.handleDatasetRoute(route);
     if (!pathname.startsWith('/store/')) return route.continue();
 
     const method = pathname.slice('/store/'.length) as keyof Billing;
     return route.fulfill({ headers: CORS_HEADERS, json: { result: await this.store[method]() } });
   };
 
-  private handleDatasetRoute(route: Route, pathname: string): Promise<void> {
-    if (this.datasets) {
-      const { status, body } = createScenarioResponse(this.datasets, this.scenario, pathname);
-      return route.fulfill({ status, body, headers: CORS_HEADERS, contentType: 'application/json' });
-    }
+  private handleDatasetRoute(route: Route): Promise<void> {
     const headers = { ...route.request().headers(), [SCENARIO_HEADER]: formatQueryString(this.scenario) };
     return route.continue({ headers });
   }

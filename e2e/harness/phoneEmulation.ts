@@ -5,7 +5,7 @@ import { getMaxFontScale, textVariants, type TextVariant } from '../../lib/theme
 export const OFFLINE_KEY = 'preview/offline';
 export const DEFAULT_LOCALE = 'en';
 export const DEFAULT_PHONE_WIDTH = 390;
-export const MIN_PHONE_WIDTH = 320;
+const MIN_PHONE_WIDTH = 320;
 
 /** The narrowest phones are short and have a home button. Wider ones have a notch and a home indicator. */
 export function getPhoneMetrics(width: number) {

@@ -27,8 +27,6 @@ export interface RenderAppOptions extends LaunchOptions {
   dependencies?: Partial<AppDependencies>;
 }
 
-export type TestApp = Awaited<ReturnType<typeof renderApp>>;
-
 /** Advances Jest's fake timers, with the promises and renders that they cause. */
 export async function advanceTimers(milliseconds: number): Promise<void> {
   await act(() => jest.advanceTimersByTimeAsync(milliseconds));
