@@ -1,6 +1,5 @@
 import type { EndpointCall } from './endpointCalls';
-import type { Network } from './network';
-import { findLatestRow } from './raptor';
+import { findLatestRow, type Network } from './network';
 
 /** A last bus, left at `row`. */
 export interface Arrival {
@@ -32,7 +31,10 @@ export function forEachArrivalMinute(
 
   for (const endpointCall of alightingCalls) {
     const { call, link } = endpointCall;
-    enqueueRunAfter(endpointCall, findLatestRow(network, call, startMinutes - link.walkMinutes - 1));
+    enqueueRunAfter(
+      endpointCall,
+      findLatestRow(network, network.arrivalMinutes, call, startMinutes - link.walkMinutes - 1),
+    );
   }
   const firstMinutes = Math.min(...arrivalsByMinute.keys());
   for (let minutes = firstMinutes; minutes <= endMinutes && arrivalsByMinute.size > 0; minutes++) {

@@ -88,7 +88,7 @@ export function findDayTrips(timetable: Timetable, query: DayTripQuery): DayTrip
   const network = getDayNetwork(timetable, query.date);
   const startMinutes = query.departAfterMinutes;
   const endMinutes = query.backByMinutes ?? MAX_MINUTES;
-  const boardingCalls = listBoardingCalls(network, origin);
+  const boardingCalls = listBoardingCalls(network, origin, startMinutes);
   const alightingCalls = listAlightingCalls(network, origin);
   const outwardLabels = searchAllForward(network, boardingCalls, startMinutes, endMinutes - MIN_STAY_MINUTES);
   const returnLabels = searchAllBackward(
@@ -112,7 +112,7 @@ export function findDayTrips(timetable: Timetable, query: DayTripQuery): DayTrip
     if (!outward) return null;
     const returnContext: PathContext = {
       ...sharedContext,
-      boardingCalls: listBoardingCalls(network, destination),
+      boardingCalls: listBoardingCalls(network, destination, 0),
       alightingCalls,
       minDepartureMinutes: 0,
     };

@@ -1,7 +1,6 @@
 import { CALL_DROP_OFF } from '../timetable/callTable';
-import { hasShorterWalkToRun } from './endpointCalls';
-import { getRunAtRow, type Network, type Run } from './network';
-import type { PathContext } from './pathSelection';
+import type { EndpointCall } from './endpointCalls';
+import { getRunAtRow, NO_ROW, type Network, type Run } from './network';
 import { MIN_TRANSFER_MINUTES, type RaptorState, type Round } from './raptor';
 
 // Reads runs back out of RAPTOR's labels, going forward from the origin.
@@ -14,22 +13,26 @@ export interface FirstBus {
   departureMinutes: number;
 }
 
-/** Lists the first buses of `round` that share the latest departure after its bound and before `endMinutes`. */
-export function listLatestFirstBuses(context: PathContext, round: Round, endMinutes: number): FirstBus[] {
-  const { network, boardingCalls, minDepartureMinutes } = context;
-  const { latestRows } = round;
-  let firstBuses: FirstBus[] = [];
-  let latestMinutes = round.departureBound + 1;
+/** Lists the first buses of a round that share the latest departure after its bound and before `endMinutes`. */
+export function listLatestFirstBuses(
+  { network, rounds }: RaptorState,
+  boardingCalls: EndpointCall[],
+  roundIndex: number,
+  endMinutes: number,
+): FirstBus[] {
   const { departureMinutes: rowMinutes, firstRows, callCounts } = network;
-  const calls = boardingCalls.all;
-  for (let index = calls.length - 1; index >= 0; index--) {
-    const boardingCall = calls[index];
-    const { call } = boardingCall;
-    for (let row = latestRows[call]; row >= 0 && row >= firstRows[call]; row -= callCounts[call]) {
-      const departureMinutes = rowMinutes[row] - boardingCall.link.walkMinutes;
+  const { latestRows, departureBound } = rounds[roundIndex];
+  let firstBuses: FirstBus[] = [];
+  let latestMinutes = departureBound + 1;
+  for (let index = boardingCalls.length - 1; index >= 0; index--) {
+    const { call, link, lastRow } = boardingCalls[index];
+    let row = latestRows[call];
+    if (row === NO_ROW) continue;
+    if (row > lastRow) row = lastRow;
+    for (; row >= firstRows[call]; row -= callCounts[call]) {
+      const departureMinutes = rowMinutes[row] - link.walkMinutes;
       if (departureMinutes < latestMinutes) break;
       if (departureMinutes >= endMinutes) continue;
-      if (hasShorterWalkToRun(network, boardingCalls, boardingCall, row, minDepartureMinutes)) continue;
       if (departureMinutes > latestMinutes) firstBuses = [];
       latestMinutes = departureMinutes;
       firstBuses.push({ call, row, departureMinutes });

@@ -47,6 +47,8 @@ export interface Network {
   runs: Run[];
 }
 
+export const NO_ROW = -1;
+
 interface DayPattern {
   pattern: Pattern;
   trips: DatedTrip[];
@@ -107,7 +109,8 @@ function listCallsByStop(stopCount: number, stopIndexes: Int32Array, flags: Uint
   for (let call = 0; call < flags.length; call++) {
     if (flags[call] & flag) callsByStop[stopIndexes[call]].push(call);
   }
-  return callsByStop;
+  // A copy has no spare capacity.
+  return callsByStop.map((calls) => calls.slice());
 }
 
 function copyRunTimes(source: Int16Array, sourceRow: number, target: Int16Array, run: Run): void {
@@ -136,8 +139,10 @@ export function buildNetwork(
   const callCounts = new Int32Array(totalCallCount);
   const firstRows = new Int32Array(totalCallCount);
   const lastRows = new Int32Array(totalCallCount);
-  const arrivalMinutes = new Int16Array(totalRowCount);
+  const { calls } = timetable;
+  const hasDwellTimes = calls.arrivalMinutes !== calls.departureMinutes;
   const departureMinutes = new Int16Array(totalRowCount);
+  const arrivalMinutes = hasDwellTimes ? new Int16Array(totalRowCount) : departureMinutes;
   const runIndexes = new Int32Array(totalRowCount);
   const runs: Run[] = [];
 
@@ -155,9 +160,9 @@ export function buildNetwork(
     }
     for (const { tripIndex, dayOffset } of trips) {
       const run = { tripIndex, dayOffset, firstCall, firstRow, callCount };
-      const sourceRow = timetable.calls.tripOffsets[tripIndex];
-      copyRunTimes(timetable.calls.arrivalMinutes, sourceRow, arrivalMinutes, run);
-      copyRunTimes(timetable.calls.departureMinutes, sourceRow, departureMinutes, run);
+      const sourceRow = calls.tripOffsets[tripIndex];
+      if (hasDwellTimes) copyRunTimes(calls.arrivalMinutes, sourceRow, arrivalMinutes, run);
+      copyRunTimes(calls.departureMinutes, sourceRow, departureMinutes, run);
       runIndexes.fill(runs.length, firstRow, firstRow + callCount);
       runs.push(run);
       firstRow += callCount;
@@ -180,6 +185,20 @@ export function buildNetwork(
     getFootpaths: getFootpathGetter(timetable),
     runs,
   };
+}
+
+/** Returns the last row of `call` whose time is at most `minutes`. It precedes `firstRows[call]` when none is. */
+export function findLatestRow(network: Network, times: Int16Array, call: number, minutes: number): number {
+  const firstRow = network.firstRows[call];
+  const stride = network.callCounts[call];
+  let low = 0;
+  let high = (network.lastRows[call] - firstRow) / stride + 1;
+  while (low < high) {
+    const middle = (low + high) >> 1;
+    if (times[firstRow + middle * stride] <= minutes) low = middle + 1;
+    else high = middle;
+  }
+  return firstRow + (low - 1) * stride;
 }
 
 export function getRunAtRow(network: Network, row: number): Run {

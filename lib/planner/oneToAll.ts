@@ -1,16 +1,16 @@
 import { forEachArrivalMinute, type Arrival } from './arrivalQueue';
-import { hasShorterWalkToRun, type EndpointCalls } from './endpointCalls';
+import { type EndpointCalls } from './endpointCalls';
 import { listLatestFirstBuses } from './labelledRuns';
 import { mirrorCall, mirrorNetwork, mirrorRow } from './mirrorNetwork';
-import { getRunAtRow, type Network, type Run } from './network';
+import { getRunAtRow, NO_ROW, type Network, type Run } from './network';
 import { selectPath, type Path, type PathContext } from './pathSelection';
 import { compareLatestDepartures } from './ranking';
-import { addArrival, createRaptorState, MAX_MINUTES, MIN_MINUTES, NO_ROW, type RaptorState } from './raptor';
+import { addArrival, createRaptorState, MAX_MINUTES, MIN_MINUTES, type RaptorState } from './raptor';
 
 /** The labels of one range search from or to a fixed endpoint, for every other stop at once. */
 export interface OneToAllLabels {
   state: RaptorState;
-  /** Indexed by `arrivalIndex`. */
+  /** Indexed by the trace's `arrivalIndexes`. */
   arrivals: { minutes: number; row: number }[];
 }
 
@@ -29,10 +29,13 @@ function searchAll(
   endMinutes: number,
   isUsable: (arrival: Arrival) => boolean,
 ): OneToAllLabels {
-  const labels: OneToAllLabels = { state: createRaptorState(network, startMinutes - 1), arrivals: [] };
+  const labels: OneToAllLabels = {
+    state: createRaptorState(network, { departureBound: startMinutes - 1, hasTrace: true }),
+    arrivals: [],
+  };
   forEachArrivalMinute(network, calls, startMinutes, endMinutes, (minutes, arrivals) => {
     arrivals.filter(isUsable).forEach(({ endpointCall, row }) => {
-      labels.arrivals.push({ minutes, row });
+      labels.arrivals[labels.state.arrivalCount] = { minutes, row };
       addArrival(labels.state, endpointCall.call, row);
     });
     return true;
@@ -57,31 +60,18 @@ export function searchAllForward(
   startMinutes: number,
   endMinutes: number,
 ): OneToAllLabels {
-  const mirroredCalls = boardingCalls.all.map(({ call, link }) => ({
-    call: mirrorCall(network, call),
-    link,
+  const mirroredCalls = boardingCalls.all.map((boardingCall) => ({
+    ...boardingCall,
+    call: mirrorCall(network, boardingCall.call),
   }));
-  return searchAll(
-    mirrorNetwork(network),
-    mirroredCalls,
-    -endMinutes,
-    -startMinutes,
-    ({ endpointCall, row }) => {
-      const boardingCall = { call: mirrorCall(network, endpointCall.call), link: endpointCall.link };
-      return !hasShorterWalkToRun(
-        network,
-        boardingCalls,
-        boardingCall,
-        mirrorRow(network, row),
-        startMinutes,
-      );
-    },
-  );
+  const isUsable = ({ endpointCall, row }: Arrival) => mirrorRow(network, row) <= endpointCall.lastRow;
+  return searchAll(mirrorNetwork(network), mirroredCalls, -endMinutes, -startMinutes, isUsable);
 }
 
 /** Reads the label of `call` in the searched network's own direction of time. */
 function readLabel({ state, arrivals }: OneToAllLabels, roundIndex: number, call: number) {
-  const { latestRows, nextBusRows, arrivalIndexes } = state.rounds[roundIndex];
+  const { latestRows, trace } = state.rounds[roundIndex];
+  const { nextBusRows, arrivalIndexes } = trace!;
   const arrival = arrivals[arrivalIndexes[call]];
   const rows = [latestRows[call], nextBusRows[call], arrival.row].slice(0, roundIndex + 1);
   return { endMinutes: arrival.minutes, runs: rows.map((row) => getRunAtRow(state.network, row)) };
@@ -90,13 +80,15 @@ function readLabel({ state, arrivals }: OneToAllLabels, roundIndex: number, call
 /** Proposes the latest departure from `context.boardingCalls`, and its earliest arrival. */
 export function proposeLatestDeparture(labels: OneToAllLabels, context: PathContext): Proposal | null {
   const proposals = labels.state.rounds.flatMap((round, roundIndex) =>
-    listLatestFirstBuses(context, round, MAX_MINUTES).map(({ call, row, departureMinutes }): Proposal => {
-      // A label records only the latest run of its call.
-      if (row !== round.latestRows[call])
-        return { departureMinutes, arrivalMinutes: MIN_MINUTES, runs: null };
-      const { endMinutes, runs } = readLabel(labels, roundIndex, call);
-      return { departureMinutes, arrivalMinutes: endMinutes, runs };
-    }),
+    listLatestFirstBuses(labels.state, context.boardingCalls.all, roundIndex, MAX_MINUTES).map(
+      ({ call, row, departureMinutes }): Proposal => {
+        // A label records only the latest run of its call.
+        if (row !== round.latestRows[call])
+          return { departureMinutes, arrivalMinutes: MIN_MINUTES, runs: null };
+        const { endMinutes, runs } = readLabel(labels, roundIndex, call);
+        return { departureMinutes, arrivalMinutes: endMinutes, runs };
+      },
+    ),
   );
   return proposals.sort(compareLatestDepartures)[0] ?? null;
 }

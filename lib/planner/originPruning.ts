@@ -1,7 +1,8 @@
 import { CALL_DROP_OFF } from '../timetable/callTable';
 import type { EndpointCalls } from './endpointCalls';
-import type { Network } from './network';
-import { MAX_MINUTES, MAX_ROW, MIN_MINUTES, NO_ROW, type RaptorState, type Round } from './raptor';
+import { NO_ROW, type Network } from './network';
+import { MAX_MINUTES, MAX_ROW, MIN_MINUTES, type RaptorState, type Round } from './raptor';
+import type { Footpath } from './walking';
 
 /** Lets `round` label `call` and the rest of its pattern. */
 function enableCalls(network: Network, round: Round, call: number): void {
@@ -20,6 +21,11 @@ export function pruneToOrigin({ network, rounds }: RaptorState, boardingCalls: E
   threeBusRound.latestRows.fill(MAX_ROW);
   latestArrivals.fill(MAX_MINUTES);
   latestDepartures.fill(MAX_MINUTES);
+
+  const footpathsByStop = new Array<Footpath[] | null>(latestArrivals.length).fill(null);
+  const isEnabled = ({ stopIndex }: Footpath) => latestArrivals[stopIndex] !== MAX_MINUTES;
+  twoBusRound.getFootpaths = (stopIndex) =>
+    (footpathsByStop[stopIndex] ??= network.getFootpaths(stopIndex).filter(isEnabled));
 
   function enableTransfers(alightingStopIndex: number): void {
     latestArrivals[alightingStopIndex] = MIN_MINUTES;

@@ -1,5 +1,4 @@
 import { addServiceDays, isWithinValidity, type ServiceDate } from '../timetable/calendar';
-import { MINUTES_PER_DAY } from '../timetable/clockTime';
 import { getDistanceMeters } from '../timetable/geometry';
 import type { Timetable } from '../timetable/timetable';
 import { buildBusItinerary, buildWalkItinerary } from './buildItinerary';
@@ -15,8 +14,23 @@ import type { DatedItinerary, PlanQuery, PlanResult } from './types';
 
 export const MAX_ITINERARY_COUNT = 8;
 
-const INITIAL_WINDOW_MINUTES = 150;
-const WINDOW_GROWTH_FACTOR = 3;
+const INITIAL_WINDOW_MINUTES = 180;
+const WINDOW_MARGIN_FACTOR = 1.15;
+
+/** Extrapolates the rate of `paths`, the latest first, to the start of a window that has `pathCount` of them. */
+function estimateWindowStart(
+  paths: Path[],
+  pathCount: number,
+  startMinutes: number,
+  deadlineMinutes: number,
+) {
+  const windowMinutes = deadlineMinutes - startMinutes;
+  if (paths.length < 2) return startMinutes - 3 * windowMinutes;
+  const spanMinutes = paths[0].departureMinutes - startMinutes + 1;
+  const missingMinutes =
+    (spanMinutes / (paths.length - 0.5)) * (pathCount - paths.length) * WINDOW_MARGIN_FACTOR;
+  return startMinutes - Math.ceil(Math.max(missingMinutes, windowMinutes / 3));
+}
 
 /** Widens a window of departures before `deadlineMinutes` until it holds `pathCount` paths or the whole day. */
 function searchLatestPaths(
@@ -26,16 +40,17 @@ function searchLatestPaths(
   deadlineMinutes: number,
   pathCount: number,
 ): Path[] {
-  for (let windowMinutes = INITIAL_WINDOW_MINUTES; ; windowMinutes *= WINDOW_GROWTH_FACTOR) {
-    const isWholeDay = windowMinutes >= Math.min(deadlineMinutes, MINUTES_PER_DAY);
+  let startMinutes = deadlineMinutes - INITIAL_WINDOW_MINUTES;
+  for (;;) {
+    const isWholeDay = startMinutes <= 0;
     const paths = searchPaths(timetable, network, endpoints, {
       minDepartureMinutes: MIN_MINUTES,
       minArrivalMinutes: 0,
       maxArrivalMinutes: deadlineMinutes,
-      windowStartMinutes: isWholeDay ? MIN_MINUTES : deadlineMinutes - windowMinutes,
-    });
-    if (isWholeDay || paths.length >= pathCount)
-      return paths.sort(compareLatestDepartures).slice(0, pathCount);
+      windowStartMinutes: isWholeDay ? MIN_MINUTES : startMinutes,
+    }).sort(compareLatestDepartures);
+    if (isWholeDay || paths.length >= pathCount) return paths.slice(0, pathCount);
+    startMinutes = estimateWindowStart(paths, pathCount, startMinutes, deadlineMinutes);
   }
 }
 

@@ -60,12 +60,17 @@ function findBestPath(search: Search, firstBuses: FirstBus[], busCount: number, 
 
 /** Returns the path of `busCount` buses that arrives at `arrivalMinutes` and leaves last, after the bound. */
 function findLatestPath(search: Search, busCount: number, arrivalMinutes: number): Path | null {
-  const round = search.state.rounds[busCount - 1];
-  let firstBuses = listLatestFirstBuses(search.context, round, MAX_MINUTES);
+  const { state, context } = search;
+  let firstBuses = listLatestFirstBuses(state, context.boardingCalls.all, busCount - 1, MAX_MINUTES);
   while (firstBuses.length > 0) {
     const path = findBestPath(search, firstBuses, busCount, arrivalMinutes);
     if (path) return path;
-    firstBuses = listLatestFirstBuses(search.context, round, firstBuses[0].departureMinutes);
+    firstBuses = listLatestFirstBuses(
+      state,
+      context.boardingCalls.all,
+      busCount - 1,
+      firstBuses[0].departureMinutes,
+    );
   }
   return null;
 }
@@ -84,12 +89,12 @@ export function searchPaths(
   const { windowStartMinutes = minDepartureMinutes, minPathCount = Infinity, excludedTrip } = options;
   const context: PathContext = {
     network,
-    boardingCalls: listBoardingCalls(network, origin),
+    boardingCalls: listBoardingCalls(network, origin, minDepartureMinutes),
     alightingCalls: listAlightingCalls(network, destination),
     minDepartureMinutes,
     transfersByPatterns: new Map(),
   };
-  const state = createRaptorState(network, windowStartMinutes - 1);
+  const state = createRaptorState(network, { departureBound: windowStartMinutes - 1, hasTrace: false });
   pruneToOrigin(state, context.boardingCalls);
   const search = { timetable, context, state, excludedTrip };
   const { rounds } = state;
@@ -104,7 +109,9 @@ export function searchPaths(
     maxArrivalMinutes,
     (minutes, arrivals) => {
       let departureBound = minutes - maxDurationMinutes - 1;
+      const { arrivalCount } = state;
       arrivals.forEach(({ endpointCall, row }) => addArrival(state, endpointCall.call, row));
+      if (state.arrivalCount === arrivalCount) return true;
 
       // Every path found so far arrives no later, so it dominates the ones that leave no later with as many buses.
       for (let roundIndex = 0; roundIndex < rounds.length; roundIndex++) {

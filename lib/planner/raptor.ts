@@ -1,5 +1,6 @@
 import { CALL_PICKUP } from '../timetable/callTable';
-import type { Network } from './network';
+import { findLatestRow, NO_ROW, type Network } from './network';
+import type { FootpathGetter } from './walking';
 
 // Range RAPTOR (Delling, Pajor and Werneck, 2012), run backward from the destination. The caller adds the
 // arrivals at the destination in time order. Labels are kept between arrivals and only ever move later, so
@@ -11,7 +12,6 @@ export const MIN_TRANSFER_MINUTES = 3;
 /** Earlier and later than every time in a network and its mirror. */
 export const MIN_MINUTES = -10_000;
 export const MAX_MINUTES = 10_000;
-export const NO_ROW = -1;
 /** As a label, no row can improve on it. */
 export const MAX_ROW = 0x3fffffff;
 
@@ -19,20 +19,30 @@ export const MAX_ROW = 0x3fffffff;
 export interface Round {
   /** Only departures from the origin after this time are of use. Labels up to it can be out of date. */
   departureBound: number;
-  // Indexed by call.
-  /** The latest row that can be ridden onward from the call. Every earlier run of the pattern can too. */
+  /** By call: the latest row that can be ridden onward. Every earlier run of the pattern can be too. */
   latestRows: Int32Array;
-  /** The `arrivalIndex` that set `latestRows`. */
-  arrivalIndexes: Int32Array;
-  /** A row of the next bus after `latestRows`. */
-  nextBusRows: Int32Array;
-  // Indexed by stop index.
-  /** The latest bus that can be boarded at the stop. */
+  /** By stop: the latest bus that can be boarded. */
   latestDepartures: Int16Array;
-  latestDepartureRows: Int32Array;
-  /** The latest arrival of a preceding bus that makes a transfer, at the stop or after a walk. */
+  /**
+   * By stop: the latest arrival of a preceding bus that makes a transfer, there or after a walk. It is rounded
+   * up to the minute before the next bus arrives, so that an improvement which gains no bus is ignored.
+   */
   latestArrivals: Int16Array;
-  latestArrivalNextBusRows: Int32Array;
+  /** The network's footpaths, or those of them that can improve `latestArrivals`. */
+  getFootpaths: FootpathGetter;
+  /** Null unless the state was created with `hasTrace`. */
+  trace: Trace | null;
+}
+
+/** Records where each label of a round came from. */
+export interface Trace {
+  /** By call: the `arrivalCount` at the time of the label. */
+  arrivalIndexes: Int32Array;
+  /** By call: a row of the bus that follows. */
+  nextBusRows: Int32Array;
+  /** By stop: a row of the bus behind `latestDepartures`, and of the one behind `latestArrivals`. */
+  departureRows: Int32Array;
+  arrivalRows: Int32Array;
 }
 
 /** A set of stop indexes, in `stopIndexes` up to `size`. */
@@ -45,8 +55,8 @@ interface StopQueue {
 export interface RaptorState {
   network: Network;
   rounds: Round[];
-  /** Counts the calls of `addArrival`. */
-  arrivalIndex: number;
+  /** Counts the arrivals that improved a label. */
+  arrivalCount: number;
   improvedDepartures: StopQueue;
   improvedArrivals: StopQueue;
 }
@@ -55,7 +65,19 @@ function createStopQueue(stopCount: number): StopQueue {
   return { stopIndexes: new Int32Array(stopCount), isQueued: new Uint8Array(stopCount), size: 0 };
 }
 
-export function createRaptorState(network: Network, departureBound: number): RaptorState {
+function createTrace(callCount: number, stopCount: number): Trace {
+  return {
+    arrivalIndexes: new Int32Array(callCount),
+    nextBusRows: new Int32Array(callCount),
+    departureRows: new Int32Array(stopCount),
+    arrivalRows: new Int32Array(stopCount),
+  };
+}
+
+export function createRaptorState(
+  network: Network,
+  { departureBound, hasTrace }: { departureBound: number; hasTrace: boolean },
+): RaptorState {
   const callCount = network.stopIndexes.length;
   const stopCount = network.pickupCalls.length;
   const rounds = Array.from({ length: MAX_BUS_COUNT }, (_, roundIndex): Round => {
@@ -64,36 +86,19 @@ export function createRaptorState(network: Network, departureBound: number): Rap
     return {
       departureBound,
       latestRows: new Int32Array(callCount).fill(NO_ROW),
-      arrivalIndexes: new Int32Array(callCount),
-      nextBusRows: new Int32Array(callCount),
       latestDepartures: new Int16Array(stopCount).fill(initialMinutes),
-      latestDepartureRows: new Int32Array(stopCount),
       latestArrivals: new Int16Array(stopCount).fill(initialMinutes),
-      latestArrivalNextBusRows: new Int32Array(stopCount),
+      getFootpaths: network.getFootpaths,
+      trace: hasTrace ? createTrace(callCount, stopCount) : null,
     };
   });
   return {
     network,
     rounds,
-    arrivalIndex: 0,
+    arrivalCount: 0,
     improvedDepartures: createStopQueue(stopCount),
     improvedArrivals: createStopQueue(stopCount),
   };
-}
-
-/** Returns the last row of `call` that arrives by `minutes`. It precedes `firstRows[call]` when none does. */
-export function findLatestRow(network: Network, call: number, minutes: number): number {
-  const { arrivalMinutes } = network;
-  const firstRow = network.firstRows[call];
-  const stride = network.callCounts[call];
-  let low = 0;
-  let high = (network.lastRows[call] - firstRow) / stride + 1;
-  while (low < high) {
-    const middle = (low + high) >> 1;
-    if (arrivalMinutes[firstRow + middle * stride] <= minutes) low = middle + 1;
-    else high = middle;
-  }
-  return firstRow + (low - 1) * stride;
 }
 
 /** Labels the calls of one run before `alightingCall`, up to the first that has this run or a later one. */
@@ -104,23 +109,25 @@ function scanRun(
   alightingRow: number,
   nextBusRow: number,
 ): void {
-  const { network, arrivalIndex, improvedDepartures: queue } = state;
-  const { stopIndexes, departureMinutes } = network;
-  const { departureBound, latestRows, arrivalIndexes, nextBusRows, latestDepartures } = round;
-  const firstCall = network.firstCalls[alightingCall];
+  const { stopIndexes, departureMinutes, firstCalls, flags } = state.network;
+  const { departureBound, latestRows, latestDepartures, trace } = round;
+  const firstCall = firstCalls[alightingCall];
 
   for (let call = alightingCall - 1, row = alightingRow - 1; call >= firstCall; call--, row--) {
     if (latestRows[call] >= row) return;
     latestRows[call] = row;
-    arrivalIndexes[call] = arrivalIndex;
-    nextBusRows[call] = nextBusRow;
+    if (trace !== null) {
+      trace.arrivalIndexes[call] = state.arrivalCount;
+      trace.nextBusRows[call] = nextBusRow;
+    }
 
     const minutes = departureMinutes[row];
     if (minutes <= departureBound) return;
     const stopIndex = stopIndexes[call];
-    if (minutes <= latestDepartures[stopIndex] || !(network.flags[call] & CALL_PICKUP)) continue;
+    if (minutes <= latestDepartures[stopIndex] || !(flags[call] & CALL_PICKUP)) continue;
     latestDepartures[stopIndex] = minutes;
-    round.latestDepartureRows[stopIndex] = row;
+    if (trace !== null) trace.departureRows[stopIndex] = row;
+    const queue = state.improvedDepartures;
     if (queue.isQueued[stopIndex]) continue;
     queue.isQueued[stopIndex] = 1;
     queue.stopIndexes[queue.size++] = stopIndex;
@@ -129,40 +136,42 @@ function scanRun(
 
 /** Turns the improved departures of `round` into the arrivals that a preceding bus must make. */
 function relaxFootpaths(state: RaptorState, round: Round, departureBound: number): void {
-  const { getFootpaths } = state.network;
-  const { improvedDepartures, improvedArrivals: queue } = state;
-  const { latestArrivals, latestArrivalNextBusRows } = round;
+  const { latestDepartures, latestArrivals, getFootpaths, trace } = round;
+  const { stopIndexes: boardingStopIndexes, isQueued: isBoardingQueued } = state.improvedDepartures;
+  const { stopIndexes: queuedStopIndexes, isQueued } = state.improvedArrivals;
+  let queueSize = 0;
 
-  while (improvedDepartures.size > 0) {
-    const boardingStopIndex = improvedDepartures.stopIndexes[--improvedDepartures.size];
-    improvedDepartures.isQueued[boardingStopIndex] = 0;
-    const readyMinutes = round.latestDepartures[boardingStopIndex] - MIN_TRANSFER_MINUTES;
+  // Late departures were queued first. Taking them first spares their neighbours a second improvement.
+  for (let queueIndex = 0, endIndex = state.improvedDepartures.size; queueIndex < endIndex; queueIndex++) {
+    const boardingStopIndex = boardingStopIndexes[queueIndex];
+    isBoardingQueued[boardingStopIndex] = 0;
+    const readyMinutes = latestDepartures[boardingStopIndex] - MIN_TRANSFER_MINUTES;
     if (readyMinutes <= departureBound) continue;
 
-    const nextBusRow = round.latestDepartureRows[boardingStopIndex];
     const footpaths = getFootpaths(boardingStopIndex);
     for (let index = footpaths.length - 1; index >= 0; index--) {
       const { stopIndex, walkMinutes } = footpaths[index];
-      const minutes = readyMinutes - walkMinutes;
-      if (minutes <= latestArrivals[stopIndex] || minutes <= departureBound) continue;
-      latestArrivals[stopIndex] = minutes;
-      latestArrivalNextBusRows[stopIndex] = nextBusRow;
-      if (queue.isQueued[stopIndex]) continue;
-      queue.isQueued[stopIndex] = 1;
-      queue.stopIndexes[queue.size++] = stopIndex;
+      if (readyMinutes - walkMinutes <= latestArrivals[stopIndex]) continue;
+      latestArrivals[stopIndex] = readyMinutes - walkMinutes;
+      if (trace !== null) trace.arrivalRows[stopIndex] = trace.departureRows[boardingStopIndex];
+      if (isQueued[stopIndex]) continue;
+      isQueued[stopIndex] = 1;
+      queuedStopIndexes[queueSize++] = stopIndex;
     }
   }
+  state.improvedDepartures.size = 0;
+  state.improvedArrivals.size = queueSize;
 }
 
 /** Scans each pattern from the improved arrivals of `previousRound`, where a later run now connects. */
 function scanPatterns(state: RaptorState, previousRound: Round, round: Round): void {
   const { network, improvedArrivals } = state;
   const { dropOffCalls, callCounts, firstRows, lastRows, arrivalMinutes } = network;
-  const { latestArrivals, latestArrivalNextBusRows } = previousRound;
+  const { latestArrivals, trace } = previousRound;
   const { latestRows } = round;
   const { stopIndexes: queuedStopIndexes, isQueued } = improvedArrivals;
 
-  for (let queueIndex = improvedArrivals.size - 1; queueIndex >= 0; queueIndex--) {
+  for (let queueIndex = 0, endIndex = improvedArrivals.size; queueIndex < endIndex; queueIndex++) {
     const stopIndex = queuedStopIndexes[queueIndex];
     isQueued[stopIndex] = 0;
     const minutes = latestArrivals[stopIndex];
@@ -170,21 +179,24 @@ function scanPatterns(state: RaptorState, previousRound: Round, round: Round): v
     let nextArrivalMinutes = MAX_MINUTES;
     for (let index = calls.length - 1; index >= 0; index--) {
       const call = calls[index];
+      // A run that is left at `call` is ridden from the call before it.
       const labelRow = latestRows[call - 1];
+      if (labelRow === MAX_ROW) continue;
       const lastRow = lastRows[call];
-      if (labelRow + 1 >= lastRow) continue;
       const stride = callCounts[call];
-      let row = labelRow === NO_ROW ? firstRows[call] : labelRow + 1 + stride;
-      if (arrivalMinutes[row] <= minutes) {
-        if (labelRow === NO_ROW) row = findLatestRow(network, call, minutes);
-        while (row < lastRow && arrivalMinutes[row + stride] <= minutes) row += stride;
-        scanRun(state, round, call, row, latestArrivalNextBusRows[stopIndex]);
-        if (row === lastRow) continue;
-        row += stride;
+      let nextRow = labelRow === NO_ROW ? firstRows[call] : labelRow + 1 + stride;
+      if (nextRow > lastRow) continue;
+      let nextMinutes = arrivalMinutes[nextRow];
+      if (nextMinutes <= minutes) {
+        if (labelRow === NO_ROW) nextRow = findLatestRow(network, arrivalMinutes, call, minutes);
+        do {
+          nextRow += stride;
+          nextMinutes = nextRow > lastRow ? MAX_MINUTES : arrivalMinutes[nextRow];
+        } while (nextMinutes <= minutes);
+        scanRun(state, round, call, nextRow - stride, trace === null ? NO_ROW : trace.arrivalRows[stopIndex]);
       }
-      if (arrivalMinutes[row] < nextArrivalMinutes) nextArrivalMinutes = arrivalMinutes[row];
+      if (nextMinutes < nextArrivalMinutes) nextArrivalMinutes = nextMinutes;
     }
-    // No other bus arrives before `nextArrivalMinutes`, so a smaller improvement need not queue the stop again.
     latestArrivals[stopIndex] = nextArrivalMinutes - 1;
   }
   improvedArrivals.size = 0;
@@ -193,10 +205,11 @@ function scanPatterns(state: RaptorState, previousRound: Round, round: Round): v
 /** Updates the labels for a last bus that is left at `call` and `row`. */
 export function addArrival(state: RaptorState, call: number, row: number): void {
   const { rounds } = state;
+  if (rounds[0].latestRows[call - 1] >= row - 1) return;
   scanRun(state, rounds[0], call, row, NO_ROW);
   for (let roundIndex = 1; state.improvedDepartures.size > 0; roundIndex++) {
     relaxFootpaths(state, rounds[roundIndex - 1], rounds[roundIndex].departureBound);
     scanPatterns(state, rounds[roundIndex - 1], rounds[roundIndex]);
   }
-  state.arrivalIndex++;
+  state.arrivalCount++;
 }

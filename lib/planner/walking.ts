@@ -14,6 +14,9 @@ const WALK_METERS_PER_MINUTE = 75;
 /** Bounds the haversine distance of a walk, with a margin for the flat approximation of longitude. */
 const MAX_WALK_DEGREES = (1.01 * MAX_WALK_METERS) / DETOUR_FACTOR / EARTH_RADIUS_METERS / RADIANS_PER_DEGREE;
 
+/** Exceeds the number of cells that circle the globe. */
+const CELL_COLUMN_COUNT = 2 ** 17;
+
 export interface Walk {
   /** Rounded up to whole meters. Zero only when there is no walk. */
   walkMeters: number;
@@ -33,45 +36,50 @@ export function measureWalk(from: Coordinates, to: Coordinates): Walk | null {
   return { walkMeters: Math.ceil(meters) || 1, walkMinutes: Math.ceil(meters / WALK_METERS_PER_MINUTE) };
 }
 
-function getLatitudeBand(position: Coordinates): number {
-  return Math.floor(position.lat / MAX_WALK_DEGREES);
+/** Cells are `MAX_WALK_DEGREES` square. The keys of one row of cells are consecutive. */
+function getCellKey(lat: number, lon: number): number {
+  return Math.floor(lat / MAX_WALK_DEGREES) * CELL_COLUMN_COUNT + Math.floor(lon / MAX_WALK_DEGREES);
 }
 
-const getStopIndexesByBand = defineLazyIndex(({ stops }) => {
-  const stopIndexesByBand = new Map<number, number[]>();
-  stops.forEach((stop, stopIndex) => {
-    const band = getLatitudeBand(stop);
-    const stopIndexes = stopIndexesByBand.get(band);
+const getStopIndexesByCell = defineLazyIndex(({ stops }) => {
+  const stopIndexesByCell = new Map<number, number[]>();
+  stops.forEach(({ lat, lon }, stopIndex) => {
+    const key = getCellKey(lat, lon);
+    const stopIndexes = stopIndexesByCell.get(key);
     if (stopIndexes) stopIndexes.push(stopIndex);
-    else stopIndexesByBand.set(band, [stopIndex]);
+    else stopIndexesByCell.set(key, [stopIndex]);
   });
-  return stopIndexesByBand;
+  return stopIndexesByCell;
 });
 
-/** Lists the stops within a walk of `position`, nearest first. The walk from a stop to itself is zero. */
+/** Lists the stops within a walk of `position`. The walk from a stop to itself is zero. */
 export function listFootpaths(timetable: Timetable, position: Coordinates): Footpath[] {
   const { stops } = timetable;
-  const stopIndexesByBand = getStopIndexesByBand(timetable);
-  const maxLongitudeDegrees = MAX_WALK_DEGREES / Math.cos(position.lat * RADIANS_PER_DEGREE);
-  const minLon = position.lon - maxLongitudeDegrees;
-  const maxLon = position.lon + maxLongitudeDegrees;
-  const centreBand = getLatitudeBand(position);
+  const { lat, lon } = position;
+  const stopIndexesByCell = getStopIndexesByCell(timetable);
+  const longitudeScale = Math.cos(lat * RADIANS_PER_DEGREE);
+  const maxLongitudeDegrees = Math.min(180, MAX_WALK_DEGREES / longitudeScale);
+  const maxSquaredDegrees = MAX_WALK_DEGREES ** 2;
 
   const footpaths: Footpath[] = [];
-  for (let band = centreBand - 1; band <= centreBand + 1; band++) {
-    const stopIndexes = stopIndexesByBand.get(band) ?? [];
-    for (let index = 0; index < stopIndexes.length; index++) {
-      const stopIndex = stopIndexes[index];
-      const stop = stops[stopIndex];
-      if (stop.lon < minLon || stop.lon > maxLon) continue;
-      const walk = stop === position ? NO_WALK : measureWalk(position, stop);
-      if (walk) footpaths.push({ stopIndex, walkMeters: walk.walkMeters, walkMinutes: walk.walkMinutes });
+  for (const rowOffset of [-CELL_COLUMN_COUNT, 0, CELL_COLUMN_COUNT]) {
+    const lastKey = getCellKey(lat, lon + maxLongitudeDegrees) + rowOffset;
+    for (let key = getCellKey(lat, lon - maxLongitudeDegrees) + rowOffset; key <= lastKey; key++) {
+      stopIndexesByCell.get(key)?.forEach((stopIndex) => {
+        const stop = stops[stopIndex];
+        const northDegrees = stop.lat - lat;
+        const eastDegrees = (stop.lon - lon) * longitudeScale;
+        if (northDegrees * northDegrees + eastDegrees * eastDegrees > maxSquaredDegrees) return;
+        const walk = stop === position ? NO_WALK : measureWalk(position, stop);
+        if (walk) footpaths.push({ stopIndex, walkMeters: walk.walkMeters, walkMinutes: walk.walkMinutes });
+      });
     }
   }
-  return footpaths.sort((first, second) => first.walkMeters - second.walkMeters);
+  // A copy has no spare capacity.
+  return footpaths.slice();
 }
 
-/** Returns the footpaths of a stop, nearest first. The first one leads to the stop itself. */
+/** Returns the footpaths of a stop, including the one to itself. */
 export type FootpathGetter = (stopIndex: number) => readonly Footpath[];
 
 /** Each stop's footpaths are measured on first use, because one query visits only a part of the stops. */

@@ -1,10 +1,8 @@
-import { CALL_DROP_OFF, CALL_PICKUP } from './callTable';
 import { defineLazyIndex } from './timetable';
 
-/** The trips, of any route or service, that call at the same stops with the same pickup and drop-off rules. */
+/** The trips, of any route or service, that call at the same stops with the same call flags. */
 export interface Pattern {
   stopIndexes: Int32Array;
-  /** `CALL_PICKUP` and `CALL_DROP_OFF` bits per call. */
   flags: Uint8Array;
   /** Ascending. */
   tripIndexes: number[];
@@ -22,8 +20,8 @@ export const getPatterns = defineLazyIndex(({ trips, calls }): Pattern[] => {
     const startRow = calls.tripOffsets[tripIndex];
     const endRow = calls.tripOffsets[tripIndex + 1];
     const stopIndexes = calls.stopIndexes.subarray(startRow, endRow);
-    const flags = calls.flags.subarray(startRow, endRow).map((bits) => bits & (CALL_PICKUP | CALL_DROP_OFF));
-    const key = `${stopIndexes.join()};${flags.join()}`;
+    const flags = calls.flags.subarray(startRow, endRow);
+    const key = `${stopIndexes.join()};${flags.join('')}`;
     const pattern = patternByKey.get(key);
     if (pattern) pattern.tripIndexes.push(tripIndex);
     else patternByKey.set(key, { stopIndexes, flags, tripIndexes: [tripIndex] });

@@ -1,5 +1,5 @@
 import { createCallTable, type CallTable } from './callTable';
-import type { Dataset, Place, Route } from './datasetSchema';
+import type { Dataset, Place, Route, Trip } from './datasetSchema';
 
 /** A dataset in memory. Stops and trips are addressed by their index in `stops` and `trips`. */
 export interface Timetable extends Omit<Dataset, 'formatVersion' | 'stopTimes'> {
@@ -9,6 +9,19 @@ export interface Timetable extends Omit<Dataset, 'formatVersion' | 'stopTimes'> 
   placeById: ReadonlyMap<string, Place>;
   /** The indexes built so far, keyed by their build function. See `defineLazyIndex`. */
   lazyIndexes: Map<unknown, unknown>;
+}
+
+/** `JSON.parse` allocates a string for each occurrence of a value, and these three repeat on every trip. */
+function shareTripStrings(trips: Trip[]): Trip[] {
+  const sharedStrings = new Map<string, string>();
+  const shareString = (text: string) => sharedStrings.get(text) ?? sharedStrings.set(text, text).get(text)!;
+  return trips.map(({ id, routeId, directionId, headsign, serviceId }) => ({
+    id,
+    routeId: shareString(routeId),
+    directionId,
+    headsign: shareString(headsign),
+    serviceId: shareString(serviceId),
+  }));
 }
 
 /** `dataset` must be valid. The result does not retain `dataset.stopTimes`. */
@@ -22,7 +35,7 @@ export function createTimetable(dataset: Dataset): Timetable {
     places,
     routes,
     services,
-    trips,
+    trips: shareTripStrings(trips),
     calls: createCallTable(dataset, stopIndexById),
     stopIndexById,
     routeById: new Map(routes.map((route) => [route.id, route])),
