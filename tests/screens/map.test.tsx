@@ -1,5 +1,6 @@
 import { act, fireEvent, screen } from 'expo-router/testing-library';
 import { Share } from 'react-native';
+import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
 import { FakeStore } from '../../dev/billing/fakeStore';
@@ -139,7 +140,8 @@ describe('the full map', () => {
   test('a tap away from every stop closes the sheet of a stop', async () => {
     await renderApp({ ...WITH_PASS, url: STOP_MAP_URL });
     expect(screen.getByRole('heading', { name: 'Madalena' })).toBeOnTheScreen();
-    await act(async () => fireGestureHandler(getByGestureTestId('map-tap'), [{ x: 300, y: 500 }]));
+    const tapEvents = [State.BEGAN, State.ACTIVE, State.END].map((state) => ({ state, x: -500, y: -500 }));
+    await act(async () => fireGestureHandler(getByGestureTestId('map-tap'), tapEvents));
     await advanceTimers(50);
     expect(screen.getByRole('heading', { name: 'Pico' })).toBeOnTheScreen();
   });
