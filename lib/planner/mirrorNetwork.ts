@@ -35,6 +35,7 @@ export function mirrorNetwork(network: Network): Network {
     callCounts: callCounts.slice().reverse(),
     firstRows: lastRows.map((row) => mirrorRow(network, row)).reverse(),
     lastRows: firstRows.map((row) => mirrorRow(network, row)).reverse(),
+    minElapsedMinutes: mirrorTimes(network.minElapsedMinutes),
     arrivalMinutes: mirrorTimes(network.departureMinutes),
     departureMinutes: mirrorTimes(network.arrivalMinutes),
     runIndexes: network.runIndexes.slice().reverse(),

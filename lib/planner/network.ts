@@ -36,6 +36,8 @@ export interface Network {
   callCounts: Int32Array;
   firstRows: Int32Array;
   lastRows: Int32Array;
+  /** Sums each hop's fastest time from the pattern's first call, so a difference bounds a ride from below. */
+  minElapsedMinutes: Int16Array;
   // Indexed by row. Times are minutes from 00:00 of the date.
   arrivalMinutes: Int16Array;
   departureMinutes: Int16Array;
@@ -119,6 +121,22 @@ function copyRunTimes(source: Int16Array, sourceRow: number, target: Int16Array,
   target.set(shift === 0 ? times : times.map((minutes) => minutes + shift), run.firstRow);
 }
 
+function fillMinElapsedMinutes(network: Network): void {
+  const { firstCalls, firstRows, lastRows, callCounts, minElapsedMinutes, arrivalMinutes, departureMinutes } =
+    network;
+  for (let call = 0; call < firstCalls.length; call++) {
+    if (call === firstCalls[call]) continue;
+    const lastRow = lastRows[call];
+    const stride = callCounts[call];
+    let minHopMinutes = arrivalMinutes[lastRow] - departureMinutes[lastRow - 1];
+    for (let row = firstRows[call]; row < lastRow && minHopMinutes > 0; row += stride) {
+      const hopMinutes = arrivalMinutes[row] - departureMinutes[row - 1];
+      if (hopMinutes < minHopMinutes) minHopMinutes = hopMinutes;
+    }
+    minElapsedMinutes[call] = minElapsedMinutes[call - 1] + minHopMinutes;
+  }
+}
+
 /** Uses the trips of `serviceIds`, and the night trips of `previousServiceIds`. */
 export function buildNetwork(
   timetable: Timetable,
@@ -170,13 +188,14 @@ export function buildNetwork(
     firstCall += callCount;
   }
 
-  return {
+  const network = {
     stopIndexes,
     flags,
     firstCalls,
     callCounts,
     firstRows,
     lastRows,
+    minElapsedMinutes: new Int16Array(totalCallCount),
     arrivalMinutes,
     departureMinutes,
     runIndexes,
@@ -185,6 +204,8 @@ export function buildNetwork(
     getFootpaths: getFootpathGetter(timetable),
     runs,
   };
+  fillMinElapsedMinutes(network);
+  return network;
 }
 
 /** Returns the last row of `call` whose time is at most `minutes`. It precedes `firstRows[call]` when none is. */

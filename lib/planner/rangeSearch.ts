@@ -1,10 +1,10 @@
 import type { Timetable } from '../timetable/timetable';
-import { forEachArrivalMinute } from './arrivalQueue';
+import { forEachArrivalMinute, type Arrival } from './arrivalQueue';
 import { listAlightingCalls, listBoardingCalls } from './endpointCalls';
 import type { EndpointPair } from './endpoints';
 import { listLatestFirstBuses, listRunSequences, type FirstBus } from './labelledRuns';
 import type { DatedTrip, Network } from './network';
-import { pruneToOrigin } from './originPruning';
+import { pruneToOrigin, tightenDepartureBound } from './originPruning';
 import { selectPath, type Path, type PathContext } from './pathSelection';
 import { addArrival, createRaptorState, MAX_MINUTES, MIN_MINUTES, type RaptorState } from './raptor';
 
@@ -94,36 +94,40 @@ export function searchPaths(
     minDepartureMinutes,
     transfersByPatterns: new Map(),
   };
-  const state = createRaptorState(network, { departureBound: windowStartMinutes - 1, hasTrace: false });
-  pruneToOrigin(state, context.boardingCalls);
+  const boardingCalls = context.boardingCalls.all;
+  const initialBound = tightenDepartureBound(network, boardingCalls, windowStartMinutes - 1);
+  const state = createRaptorState(network, { departureBound: initialBound, hasTrace: false });
+  pruneToOrigin(state, boardingCalls);
   const search = { timetable, context, state, excludedTrip };
   const { rounds } = state;
   const maxDurationMinutes = directWalk?.walkMinutes ?? MAX_MINUTES;
-
   const paths: Path[] = [];
-  const startMinutes = Math.max(windowStartMinutes, minArrivalMinutes);
-  forEachArrivalMinute(
-    network,
-    context.alightingCalls.all,
-    startMinutes,
-    maxArrivalMinutes,
-    (minutes, arrivals) => {
-      let departureBound = minutes - maxDurationMinutes - 1;
-      const { arrivalCount } = state;
-      arrivals.forEach(({ endpointCall, row }) => addArrival(state, endpointCall.call, row));
-      if (state.arrivalCount === arrivalCount) return true;
 
-      // Every path found so far arrives no later, so it dominates the ones that leave no later with as many buses.
-      for (let roundIndex = 0; roundIndex < rounds.length; roundIndex++) {
-        const round = rounds[roundIndex];
-        if (round.departureBound < departureBound) round.departureBound = departureBound;
-        const path = findLatestPath(search, roundIndex + 1, minutes);
-        if (!path) continue;
-        paths.push(path);
-        departureBound = round.departureBound = path.departureMinutes;
-      }
-      return paths.length < minPathCount;
-    },
-  );
+  function visitArrivals(minutes: number, arrivals: Arrival[]): boolean {
+    const { arrivalCount } = state;
+    for (let index = 0; index < arrivals.length; index++) {
+      addArrival(state, arrivals[index].endpointCall.call, arrivals[index].row);
+    }
+    if (state.arrivalCount === arrivalCount) return true;
+
+    let departureBound = minutes - maxDurationMinutes - 1;
+    for (let roundIndex = 0; roundIndex < rounds.length; roundIndex++) {
+      const round = rounds[roundIndex];
+      if (round.departureBound < departureBound) round.departureBound = departureBound;
+      const path = findLatestPath(search, roundIndex + 1, minutes);
+      if (!path) continue;
+      paths.push(path);
+      // No path still to be found arrives earlier, so this one dominates all that leave no later with no fewer buses.
+      departureBound = round.departureBound = tightenDepartureBound(
+        network,
+        boardingCalls,
+        path.departureMinutes,
+      );
+    }
+    return paths.length < minPathCount;
+  }
+
+  const startMinutes = Math.max(initialBound + 1, minArrivalMinutes);
+  forEachArrivalMinute(network, context.alightingCalls.all, startMinutes, maxArrivalMinutes, visitArrivals);
   return paths;
 }

@@ -28,10 +28,21 @@ export interface Round {
    * up to the minute before the next bus arrives, so that an improvement which gains no bus is ignored.
    */
   latestArrivals: Int16Array;
+  distances: OriginDistances;
   /** The network's footpaths, or those of them that can improve `latestArrivals`. */
   getFootpaths: FootpathGetter;
   /** Null unless the state was created with `hasTrace`. */
   trace: Trace | null;
+}
+
+/**
+ * Lower bounds on the minutes from leaving the origin to each kind of label. A label that is not at least that
+ * far after the departure bound is of no use. All zero in a search without an origin.
+ */
+export interface OriginDistances {
+  callMinutes: Int16Array;
+  departureMinutes: Int16Array;
+  arrivalMinutes: Int16Array;
 }
 
 /** Records where each label of a round came from. */
@@ -88,6 +99,11 @@ export function createRaptorState(
       latestRows: new Int32Array(callCount).fill(NO_ROW),
       latestDepartures: new Int16Array(stopCount).fill(initialMinutes),
       latestArrivals: new Int16Array(stopCount).fill(initialMinutes),
+      distances: {
+        callMinutes: new Int16Array(callCount),
+        departureMinutes: new Int16Array(stopCount),
+        arrivalMinutes: new Int16Array(stopCount),
+      },
       getFootpaths: network.getFootpaths,
       trace: hasTrace ? createTrace(callCount, stopCount) : null,
     };
@@ -111,6 +127,7 @@ function scanRun(
 ): void {
   const { stopIndexes, departureMinutes, firstCalls, flags } = state.network;
   const { departureBound, latestRows, latestDepartures, trace } = round;
+  const callDistances = round.distances.callMinutes;
   const firstCall = firstCalls[alightingCall];
 
   for (let call = alightingCall - 1, row = alightingRow - 1; call >= firstCall; call--, row--) {
@@ -122,7 +139,7 @@ function scanRun(
     }
 
     const minutes = departureMinutes[row];
-    if (minutes <= departureBound) return;
+    if (minutes - callDistances[call] <= departureBound) return;
     const stopIndex = stopIndexes[call];
     if (minutes <= latestDepartures[stopIndex] || !(flags[call] & CALL_PICKUP)) continue;
     latestDepartures[stopIndex] = minutes;
@@ -137,6 +154,7 @@ function scanRun(
 /** Turns the improved departures of `round` into the arrivals that a preceding bus must make. */
 function relaxFootpaths(state: RaptorState, round: Round, departureBound: number): void {
   const { latestDepartures, latestArrivals, getFootpaths, trace } = round;
+  const { departureMinutes: departureDistances, arrivalMinutes: arrivalDistances } = round.distances;
   const { stopIndexes: boardingStopIndexes, isQueued: isBoardingQueued } = state.improvedDepartures;
   const { stopIndexes: queuedStopIndexes, isQueued } = state.improvedArrivals;
   let queueSize = 0;
@@ -145,14 +163,17 @@ function relaxFootpaths(state: RaptorState, round: Round, departureBound: number
   for (let queueIndex = 0, endIndex = state.improvedDepartures.size; queueIndex < endIndex; queueIndex++) {
     const boardingStopIndex = boardingStopIndexes[queueIndex];
     isBoardingQueued[boardingStopIndex] = 0;
-    const readyMinutes = latestDepartures[boardingStopIndex] - MIN_TRANSFER_MINUTES;
-    if (readyMinutes <= departureBound) continue;
+    const departureMinutes = latestDepartures[boardingStopIndex];
+    if (departureMinutes - departureDistances[boardingStopIndex] <= departureBound) continue;
 
+    const readyMinutes = departureMinutes - MIN_TRANSFER_MINUTES;
     const footpaths = getFootpaths(boardingStopIndex);
     for (let index = footpaths.length - 1; index >= 0; index--) {
       const { stopIndex, walkMinutes } = footpaths[index];
-      if (readyMinutes - walkMinutes <= latestArrivals[stopIndex]) continue;
-      latestArrivals[stopIndex] = readyMinutes - walkMinutes;
+      const minutes = readyMinutes - walkMinutes;
+      if (minutes <= latestArrivals[stopIndex]) continue;
+      latestArrivals[stopIndex] = minutes;
+      if (minutes - arrivalDistances[stopIndex] <= departureBound) continue;
       if (trace !== null) trace.arrivalRows[stopIndex] = trace.departureRows[boardingStopIndex];
       if (isQueued[stopIndex]) continue;
       isQueued[stopIndex] = 1;
