@@ -5,13 +5,17 @@ import type { ManifestEntry } from './manifestSchema';
 
 type UpdateStatus = 'current' | 'available' | 'postponed';
 
-/** A version that starts after `today` is postponed while the installed one has times for `today`. */
+/**
+ * An update never removes the times of `today`: a version that starts later is postponed while the installed
+ * one is valid, and a version that has ended is ignored until the installed one has ended too.
+ */
 export function getUpdateStatus(
   installed: ManifestEntry,
   published: ManifestEntry | null,
   today: ServiceDate,
 ): UpdateStatus {
   if (!published || published.datasetVersion === installed.datasetVersion) return 'current';
+  if (published.validTo < today && today <= installed.validTo) return 'current';
   return published.validFrom > today && isWithinValidity(today, installed) ? 'postponed' : 'available';
 }
 
