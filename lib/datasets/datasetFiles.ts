@@ -16,6 +16,8 @@ const pointerSchema = z.object({ formatVersion: z.literal(1), dataset: installed
 
 export type InstalledDataset = z.infer<typeof installedDatasetSchema>;
 
+type FileDependencies = Pick<AppDependencies, 'fileStorage' | 'computeSha256'>;
+
 function getDirectoryPath(islandId: string): string {
   return `datasets/${islandId}`;
 }
@@ -34,6 +36,27 @@ function checkMatchesEntry({ formatVersion, island }: Dataset, entry: ManifestEn
     if (actual[field] === entry[field]) continue;
     throw new DatasetError('corrupt', `${field} is ${actual[field]}; the manifest has ${entry[field]}`);
   }
+}
+
+/**
+ * Resolves to the text at `path` when its bytes have the checksum of `entry`. The file is read twice, so that
+ * both hashing and UTF-8 decoding run in native code.
+ */
+async function readVerifiedText(
+  { fileStorage, computeSha256 }: FileDependencies,
+  path: string,
+  entry: ManifestEntry,
+): Promise<string> {
+  const bytes = await fileStorage.readBytes(path);
+  if (bytes?.length !== entry.byteLength) {
+    throw new DatasetError('storage', `${path} does not hold the ${entry.byteLength} bytes written`);
+  }
+  if ((await computeSha256(bytes)) !== entry.checksum) {
+    throw new DatasetError('corrupt', `${path} does not have the checksum ${entry.checksum}`);
+  }
+  const text = await fileStorage.readText(path);
+  if (text === null) throw new DatasetError('storage', `${path} does not exist`);
+  return text;
 }
 
 async function parseAndValidate(text: string, onProgress: (fraction: number) => void): Promise<Dataset> {
@@ -58,23 +81,20 @@ async function deleteUnusedFiles(fileStorage: FileStorage, islandId: string, use
  * An interruption at any step leaves the pointer on a complete file.
  */
 export async function installDatasetFile(
-  { fileStorage, computeSha256 }: Pick<AppDependencies, 'fileStorage' | 'computeSha256'>,
+  dependencies: FileDependencies,
   entry: ManifestEntry,
   bytes: Uint8Array,
   onProgress: (fraction: number) => void,
 ): Promise<{ installed: InstalledDataset; dataset: Dataset }> {
+  if (bytes.length !== entry.byteLength) {
+    throw new DatasetError('corrupt', `${entry.url} has ${bytes.length} bytes; expected ${entry.byteLength}`);
+  }
+  const { fileStorage } = dependencies;
   const temporaryPath = `${getFilePath(entry)}.download`;
   try {
     await fileStorage.writeBytes(temporaryPath, bytes);
-    const storedBytes = await fileStorage.readBytes(temporaryPath);
-    if (storedBytes?.length !== bytes.length) {
-      throw new DatasetError('storage', `${temporaryPath} does not hold the ${bytes.length} bytes written`);
-    }
-    const checksum = await computeSha256(storedBytes);
-    if (checksum !== entry.checksum || bytes.length !== entry.byteLength) {
-      throw new DatasetError('corrupt', `${entry.url} does not have the manifest's checksum and byteLength`);
-    }
-    const dataset = await parseAndValidate((await fileStorage.readText(temporaryPath)) ?? '', onProgress);
+    const text = await readVerifiedText(dependencies, temporaryPath, entry);
+    const dataset = await parseAndValidate(text, onProgress);
     checkMatchesEntry(dataset, entry);
     await fileStorage.moveFile(temporaryPath, getFilePath(entry));
     const { provenance } = dataset;
@@ -89,13 +109,12 @@ export async function installDatasetFile(
   }
 }
 
-/** Reads a file that was validated at install. Rejects when it is missing, truncated or another dataset. */
+/** Reads a file that was validated at install. Rejects when it is missing or any byte has changed. */
 export async function readDatasetFile(
-  fileStorage: FileStorage,
+  dependencies: FileDependencies,
   installed: InstalledDataset,
 ): Promise<Dataset> {
-  const text = await fileStorage.readText(getFilePath(installed));
-  if (text === null) throw new DatasetError('storage', `${getFilePath(installed)} does not exist`);
+  const text = await readVerifiedText(dependencies, getFilePath(installed), installed);
   const dataset = JSON.parse(text) as Dataset;
   checkMatchesEntry(dataset, installed);
   return dataset;

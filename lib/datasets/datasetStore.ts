@@ -96,9 +96,7 @@ export class DatasetStore extends ObservableStore<Record<string, IslandState>> {
     this.requestedDatasets.add(installed);
     let changes: Partial<IslandState>;
     try {
-      changes = {
-        timetable: createTimetable(await readDatasetFile(this.dependencies.fileStorage, installed)),
-      };
+      changes = { timetable: createTimetable(await readDatasetFile(this.dependencies, installed)) };
     } catch {
       changes = { installed: null, isDamaged: true };
     }

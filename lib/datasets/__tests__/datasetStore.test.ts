@@ -125,6 +125,21 @@ describe('an update check', () => {
     expect(await datasetStore.updateIslands()).toMatchObject([{ status: 'updated' }]);
   });
 
+  it.each([
+    ['valid today', {}],
+    ['yet to start', { validFrom: '2027-02-01' }],
+  ])('ignores a version that has ended while the installed one is %s', async (_name, validity) => {
+    const { datasetStore } = await environment.launchWithVersion(createVersion('v1', validity));
+    environment.publish(createVersion('v2', { validTo: '2027-01-11' }));
+    expect(await datasetStore.updateIslands()).toMatchObject([{ status: 'current' }]);
+  });
+
+  it('installs a shortened version that ends today', async () => {
+    const { datasetStore } = await environment.launchWithVersion(createVersion('v1'));
+    environment.publish(createVersion('v2', { validTo: '2027-01-12' }));
+    expect(await datasetStore.updateIslands()).toMatchObject([{ status: 'updated' }]);
+  });
+
   it('is due once per Azores date', () => {
     expect(isUpdateCheckDue(null, '2027-01-12')).toBe(true);
     expect(isUpdateCheckDue('2027-01-13T00:30:00.000Z', '2027-01-12')).toBe(false);
@@ -143,6 +158,10 @@ describe('a stored dataset', () => {
     ['its file is missing', () => environment.fileStorage.deleteFile(FIRST_FILE_PATH)],
     ['its file is truncated', () => replaceFile((bytes) => bytes.subarray(0, 50))],
     ['its file holds zeros', () => replaceFile((bytes) => new Uint8Array(bytes.length))],
+    [
+      'one digit of a time has changed',
+      () => replaceFile((bytes) => Buffer.from(Buffer.from(bytes).toString().replace('08:10', '08:19'))),
+    ],
     ['its pointer is unreadable', () => AsyncStorage.setItem('installedDataset/pico', '{')],
   ])('is damaged when %s, and can be downloaded again', async (_name, damage) => {
     await environment.launchWithVersion(createVersion('v1'));
