@@ -1,4 +1,5 @@
-import type { ServiceDate } from '../../lib/timetable/calendar';
+import { countDaysBetween, type ServiceDate, type ValidityWindow } from '../../lib/timetable/calendar';
+import type { Diagnostics } from '../source/diagnostics';
 import type { SourceHoliday, SourceLocation } from '../source/sourceModel';
 import { createKeywordFormat, DATE_FORMAT, TEXT_FORMAT } from './cellValues';
 import { PERIOD_NAME_FORMAT } from './daysCell';
@@ -20,6 +21,9 @@ export interface SheetHoliday extends SourceHoliday {
   /** False when not even the trips marked "hol" run. */
   hasService: boolean;
 }
+
+/** No two consecutive Portuguese national holidays are further apart. */
+const MAX_HOLIDAY_GAP_DAYS = 120;
 
 const SERVICE_FORMAT = createKeywordFormat(['hol', 'none']);
 
@@ -57,4 +61,33 @@ export async function readHolidaysSheet(directory: SheetDirectory): Promise<Shee
     holidayByDate.set(date, { date, name, hasService });
   }
   return [...holidayByDate.values()];
+}
+
+/** Warns about calendar sheets that do not match `window`, as when only island.csv was extended. */
+export function verifyCalendarSheets(
+  window: ValidityWindow,
+  periodRanges: PeriodRange[],
+  holidays: SheetHoliday[],
+  diagnostics: Diagnostics,
+): void {
+  for (const { startDate, endDate, location } of periodRanges) {
+    if (startDate <= window.validTo && endDate >= window.validFrom) continue;
+    diagnostics.addWarning(
+      location,
+      'The dates are outside the validity window',
+      `${startDate} to ${endDate}`,
+    );
+  }
+
+  const location = { file: HOLIDAYS_FILE };
+  const lastHolidayDate = holidays
+    .map(({ date }) => date)
+    .sort()
+    .at(-1);
+  if (lastHolidayDate === undefined) {
+    diagnostics.addWarning(location, 'No holiday is listed, so every date is ordinary');
+  } else if (countDaysBetween(lastHolidayDate, window.validTo) > MAX_HOLIDAY_GAP_DAYS) {
+    const message = `The window ends over ${MAX_HOLIDAY_GAP_DAYS} days after the last holiday; extend the holidays and periods`;
+    diagnostics.addWarning(location, message, lastHolidayDate);
+  }
 }

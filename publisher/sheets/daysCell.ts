@@ -5,8 +5,8 @@ export interface DaysRule {
   /** ISO weekdays on which the trip runs, unless the date is a holiday. */
   weekdays: number[];
   runsOnHolidays: boolean;
-  /** The date must be in each of these periods. */
-  requiredPeriods: string[];
+  /** The date must be in one of these periods, when there are any. */
+  includedPeriods: string[];
   /** The date must be in none of these periods. */
   excludedPeriods: string[];
 }
@@ -38,39 +38,50 @@ export const PERIOD_NAME_FORMAT: CellFormat<string> = {
   },
 };
 
-function splitTokens(text: string): string[] {
-  return text
+/**
+ * The days are the first word, and periods follow. So "Mon Fri", which may lack a dash, and "Mon-Fri term, Sat",
+ * whose period may not cover Saturday, have a weekday among their periods and are rejected.
+ */
+function splitTokens(text: string): { dayTokens: string[]; periodTokens: string[] } {
+  const [dayTokens, ...periodLists] = text
     .toLowerCase()
     .replace(/ ?\p{Pd} ?/gu, '-')
-    .replace(/(^| )no /g, `$1${EXCLUSION_PREFIX}`)
-    .split(/[ ,;+]+/)
-    .filter((token) => token !== '');
+    .replace(/(?<=[ ,;+])no /g, EXCLUSION_PREFIX)
+    .replace(/ ?[,;+] ?/g, '+')
+    .split(' ')
+    .map((word) => word.split('+').filter((token) => token !== ''));
+  return { dayTokens, periodTokens: periodLists.flat() };
 }
 
 export function createDaysFormat(periodNames: ReadonlySet<string>): CellFormat<DaysRule> {
   const periodList = [...periodNames].join(', ') || 'none defined';
   return {
-    expectation: `days such as Mon-Fri, Tue+Thu, Sun+hol or Daily, optionally with a period of periods.csv (${periodList})`,
+    expectation: `days such as Mon-Fri, Tue+Thu, Sun+hol or Daily, optionally followed by a space and a period of periods.csv (${periodList})`,
     parse(text) {
+      const { dayTokens, periodTokens } = splitTokens(text);
+      if (dayTokens.length === 0) return null;
+
       const weekdays = new Set<number>();
-      const requiredPeriods = new Set<string>();
-      const excludedPeriods = new Set<string>();
-      let runsOnHolidays = false;
-      for (const token of splitTokens(text)) {
+      let runsOnHolidays = dayTokens.includes(DAILY_TOKEN);
+      for (const token of dayTokens) {
         const range = parseWeekdayRange(token === DAILY_TOKEN ? 'mon-sun' : token);
-        const excludedName = token.startsWith(EXCLUSION_PREFIX) ? token.slice(EXCLUSION_PREFIX.length) : '';
-        if (token === DAILY_TOKEN) runsOnHolidays = true;
         if (range) range.forEach((weekday) => weekdays.add(weekday));
         else if (HOLIDAY_TOKENS.includes(token)) runsOnHolidays = true;
-        else if (periodNames.has(token)) requiredPeriods.add(token);
+        else return null;
+      }
+
+      const includedPeriods = new Set<string>();
+      const excludedPeriods = new Set<string>();
+      for (const token of periodTokens) {
+        const excludedName = token.startsWith(EXCLUSION_PREFIX) ? token.slice(EXCLUSION_PREFIX.length) : '';
+        if (periodNames.has(token)) includedPeriods.add(token);
         else if (periodNames.has(excludedName)) excludedPeriods.add(excludedName);
         else return null;
       }
-      if (weekdays.size === 0 && !runsOnHolidays) return null;
       return {
         weekdays: [...weekdays].sort(),
         runsOnHolidays,
-        requiredPeriods: [...requiredPeriods].sort(),
+        includedPeriods: [...includedPeriods].sort(),
         excludedPeriods: [...excludedPeriods].sort(),
       };
     },
@@ -82,7 +93,7 @@ export function formatDaysRule(rule: DaysRule): string {
   return [
     rule.weekdays.join(''),
     rule.runsOnHolidays ? 'hol' : '',
-    ...rule.requiredPeriods,
+    ...rule.includedPeriods,
     ...rule.excludedPeriods.map((name) => EXCLUSION_PREFIX + name),
   ]
     .filter((part) => part !== '')

@@ -1,11 +1,17 @@
 import { readdir } from 'node:fs/promises';
-import { join } from 'node:path';
+import { join, parse } from 'node:path';
 
 import { formatServiceTime } from '../../lib/timetable/clockTime';
 import { checkStopTimeCount } from '../limits';
-import { SourceError } from '../source/diagnostics';
+import { isHiddenFile, reportMisnamedFiles } from '../source/fileNames';
 import type { SourceTimetable, SourceTrip } from '../source/sourceModel';
-import { HOLIDAYS_FILE, PERIODS_FILE, readHolidaysSheet, readPeriodsSheet } from './calendarSheets';
+import {
+  HOLIDAYS_FILE,
+  PERIODS_FILE,
+  readHolidaysSheet,
+  readPeriodsSheet,
+  verifyCalendarSheets,
+} from './calendarSheets';
 import { createDaysFormat } from './daysCell';
 import { ISLAND_FILE, readIslandSheet } from './islandSheet';
 import {
@@ -24,9 +30,8 @@ const TABLES_DIRECTORY = 'tables';
 
 const SHEET_FILES = [ISLAND_FILE, STOPS_FILE, ROUTES_FILE, PLACES_FILE, PERIODS_FILE, HOLIDAYS_FILE];
 
-/** Excludes the hidden and lock files that macOS and office programs leave beside a sheet. */
 function isSheetName(name: string): boolean {
-  return /^[^.~].*\.csv$/i.test(name);
+  return !isHiddenFile(name) && /\.csv$/i.test(name);
 }
 
 /** Ids such as "2-0-1000" name the line, the direction and the start, and do not depend on file names. */
@@ -41,17 +46,31 @@ function assignTripIds(trips: TableTrip[]): SourceTrip[] {
   });
 }
 
-async function readTables(context: TableContext, fileNames: string[]): Promise<SourceTrip[]> {
-  const tablesPath = join(context.directory.path, TABLES_DIRECTORY);
-  const tableNames = fileNames.includes(TABLES_DIRECTORY)
-    ? (await readdir(tablesPath)).filter(isSheetName)
+/** Any other file or directory may hold trips, so it is an error unless it is the original of a table. */
+async function listTableNames(directory: SheetDirectory, fileNames: string[]): Promise<string[]> {
+  const names = fileNames.includes(TABLES_DIRECTORY)
+    ? await readdir(join(directory.path, TABLES_DIRECTORY))
     : [];
-  if (tableNames.length === 0) {
-    throw new SourceError({ file: TABLES_DIRECTORY }, 'Expected a directory with at least one .csv table');
+  const tableNames = names.filter(isSheetName).sort();
+  const tableStems = new Set(tableNames.map((name) => parse(name).name));
+  for (const name of names.sort()) {
+    if (isHiddenFile(name) || (parse(name).ext !== '' && tableStems.has(parse(name).name))) continue;
+    const message = `Only .csv files are read; save it as CSV in ${TABLES_DIRECTORY}/, or move it out`;
+    directory.diagnostics.addError({ file: `${TABLES_DIRECTORY}/${name}` }, message);
   }
+  if (tableNames.length === 0) {
+    directory.diagnostics.addError(
+      { file: TABLES_DIRECTORY },
+      'Expected a directory with at least one .csv table',
+    );
+  }
+  return tableNames;
+}
+
+async function readTables(context: TableContext, tableNames: string[]): Promise<SourceTrip[]> {
   const tables: TableTrip[][] = [];
   let callCount = 0;
-  for (const name of tableNames.sort()) {
+  for (const name of tableNames) {
     const file = `${TABLES_DIRECTORY}/${name}`;
     const trips = await readTableSheet(file, context);
     callCount += trips.reduce((sum, trip) => sum + trip.calls.length, 0);
@@ -68,6 +87,8 @@ export async function readSheets(directory: SheetDirectory): Promise<SourceTimet
     const message = `Unknown sheet; expected ${SHEET_FILES.join(', ')} or a file in ${TABLES_DIRECTORY}/`;
     directory.diagnostics.addError({ file }, message);
   }
+  const otherNames = fileNames.filter((name) => !isSheetName(name) || SHEET_FILES.includes(name));
+  reportMisnamedFiles(otherNames, SHEET_FILES, directory.diagnostics);
 
   const metadata = await readIslandSheet(directory, { isWindowRequired: true });
   const { stops, findStops } = await readStopsSheet(directory);
@@ -76,19 +97,14 @@ export async function readSheets(directory: SheetDirectory): Promise<SourceTimet
   const periodRanges = fileNames.includes(PERIODS_FILE) ? await readPeriodsSheet(directory) : [];
   const holidays = fileNames.includes(HOLIDAYS_FILE) ? await readHolidaysSheet(directory) : [];
 
-  if (holidays.length === 0) {
-    directory.diagnostics.addWarning(
-      { file: HOLIDAYS_FILE },
-      'No holiday is listed, so every date is ordinary',
-    );
-  }
-
   const { validFrom, validTo } = metadata ?? {};
   const islandWindow = validFrom && validTo ? { validFrom, validTo } : null;
+  if (islandWindow) verifyCalendarSheets(islandWindow, periodRanges, holidays, directory.diagnostics);
   const calendars = new SheetCalendars(islandWindow, periodRanges, holidays);
   const routeIds = routes && new Set(routes.map((route) => route.id));
   const daysFormat = createDaysFormat(new Set(periodRanges.map((range) => range.name)));
-  const trips = await readTables({ directory, routeIds, findStops, daysFormat, calendars }, fileNames);
+  const tableNames = await listTableNames(directory, fileNames);
+  const trips = await readTables({ directory, routeIds, findStops, daysFormat, calendars }, tableNames);
 
   // A misspelt name would silently take one date range out of its period. After an error, a table can be unread.
   if (!directory.diagnostics.hasErrors()) {

@@ -31,7 +31,7 @@ export class SheetCalendars {
     const { validFrom = '', validTo = '' } = tableWindow;
     const id = formatDaysRule(rule) + (validFrom || validTo ? `@${validFrom}..${validTo}` : '');
     if (!this.calendarById.has(id)) {
-      [...rule.requiredPeriods, ...rule.excludedPeriods].forEach((name) => this.usedPeriodNames.add(name));
+      [...rule.includedPeriods, ...rule.excludedPeriods].forEach((name) => this.usedPeriodNames.add(name));
       this.calendarById.set(id, { id, location, ...this.expandRule(rule, tableWindow) });
     }
     return id;
@@ -61,16 +61,16 @@ export class SheetCalendars {
       const holiday = this.holidayByDate.get(date);
       const isActive =
         (holiday ? holiday.hasService && rule.runsOnHolidays : matchesWeekday) &&
-        rule.requiredPeriods.every((name) => this.isInPeriod(date, name)) &&
-        !rule.excludedPeriods.some((name) => this.isInPeriod(date, name));
+        (rule.includedPeriods.length === 0 || this.isInAnyPeriod(date, rule.includedPeriods)) &&
+        !this.isInAnyPeriod(date, rule.excludedPeriods);
       if (isActive && !matchesWeekday) addedDates.push(date);
       if (!isActive && matchesWeekday) removedDates.push(date);
     }
     return { weeklyPattern: { weekdays: rule.weekdays, startDate, endDate }, addedDates, removedDates };
   }
 
-  private isInPeriod(date: ServiceDate, name: string): boolean {
-    const ranges = this.rangesByPeriodName.get(name) ?? [];
+  private isInAnyPeriod(date: ServiceDate, names: string[]): boolean {
+    const ranges = names.flatMap((name) => this.rangesByPeriodName.get(name) ?? []);
     return ranges.some(({ startDate, endDate }) => startDate <= date && date <= endDate);
   }
 }

@@ -87,10 +87,15 @@ export function readSheet(
     }
     // The delimiter that parsed furthest is the file's own.
     const [furthestError] = parseErrors.sort((a, b) => (b.location.line ?? 0) - (a.location.line ?? 0));
-    throw (
-      furthestError ??
-      new SourceError({ file }, `Expected ${header.description}, separated by commas, semicolons or tabs`)
-    );
+    if (furthestError) throw furthestError;
+    const [firstLine] = bytes
+      .toString()
+      .trim()
+      .split(/[\r\n]/, 1);
+    const message = `Expected ${header.description}, separated by commas, semicolons or tabs; the sheet starts with`;
+    throw firstLine === ''
+      ? new SourceError({ file }, 'The sheet is empty')
+      : new SourceError({ file }, message, firstLine);
   });
 }
 

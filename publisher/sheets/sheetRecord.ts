@@ -121,8 +121,11 @@ export function readFieldRecord<Name extends string>(
     const [label, text = '', extraCell] = listFilledCells(row);
     const name = findName(names, label);
     const location = { file, line: row.line };
-    if (!name) {
-      if (text === '') continue;
+    if (!name && text === '') {
+      // "Valid to 2027-06-11" in one cell would otherwise pass as a title.
+      const absentName = absentNames.find((candidate) => toKey(label).startsWith(`${candidate} `));
+      if (absentName) diagnostics.addError(location, `"${absentName}" and its value need a cell each`, label);
+    } else if (!name) {
       if (fields.size === 0) reportUnknownName(label, absentNames, location, diagnostics);
       else diagnostics.addError(location, `Unknown field; expected one of ${names.join(', ')}`, label);
     } else if (fields.has(name)) {

@@ -1,5 +1,6 @@
 import { readdir } from 'node:fs/promises';
 
+import { reportMisnamedFiles } from '../source/fileNames';
 import type { SourcePlace, SourceTimetable } from '../source/sourceModel';
 import { HOLIDAYS_FILE, readHolidaysSheet } from './calendarSheets';
 import { toKey } from './cellValues';
@@ -7,6 +8,8 @@ import { ISLAND_FILE, readIslandSheet } from './islandSheet';
 import { PLACES_FILE, readPlacesSheet } from './networkSheets';
 import type { SheetDirectory } from './sheetFile';
 import { createStopLookup } from './stopLookup';
+
+const SIDE_SHEET_FILES = [ISLAND_FILE, PLACES_FILE, HOLIDAYS_FILE];
 
 /** A maintainer's place replaces the generated one of the same name or id, and inherits its stops by default. */
 function mergePlaces(sheetPlaces: SourcePlace[], generatedPlaces: SourcePlace[]): SourcePlace[] {
@@ -29,7 +32,8 @@ export async function applySideSheets(
   directory: SheetDirectory,
 ): Promise<SourceTimetable> {
   const fileNames = await readdir(directory.path);
-  const sheetFiles = [ISLAND_FILE, PLACES_FILE, HOLIDAYS_FILE].filter((file) => fileNames.includes(file));
+  reportMisnamedFiles(fileNames, SIDE_SHEET_FILES, directory.diagnostics);
+  const sheetFiles = SIDE_SHEET_FILES.filter((file) => fileNames.includes(file));
   for (const file of sheetFiles) directory.diagnostics.addNote({ file }, 'Read from beside the feed');
 
   const source = { ...feed };

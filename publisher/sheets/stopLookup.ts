@@ -1,4 +1,4 @@
-import { groupBy } from '../collections';
+import { groupBy, indexById } from '../collections';
 import type { SourceStop } from '../source/sourceModel';
 import { toKey } from './cellValues';
 
@@ -18,6 +18,6 @@ export function createStopLookup(stops: SourceStop[], rejectedReferences: string
     const key = toKey(reference);
     if (rejectedKeys.has(key)) return null;
     const matches = [...(stopsByNameKey.get(key) ?? []), ...(stopsByIdKey.get(key) ?? [])];
-    return stopsById.get(reference)?.slice(0, 1) ?? [...new Set(matches)];
+    return stopsById.get(reference)?.slice(0, 1) ?? [...indexById(matches).values()];
   };
 }

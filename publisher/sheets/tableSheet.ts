@@ -56,6 +56,18 @@ function readTableFields(
   return { routeId, directionId, tableWindow };
 }
 
+/** A date above a later trip looks as if it limited that trip alone. */
+function checkWindowRows(rows: CsvRow[], daysRow: CsvRow, file: string, diagnostics: Diagnostics): void {
+  const [, , secondTripIndex = Infinity] = daysRow.cells.flatMap((cell, index) => (cell === '' ? [] : index));
+  for (const { cells, line } of rows) {
+    if (!hasLabel(cells, 'valid from') && !hasLabel(cells, 'valid to')) continue;
+    const date = cells.find((cell, index) => cell !== '' && index >= secondTripIndex);
+    const message =
+      'The date applies to the whole table; put it beside its label, or give the trip its own table';
+    if (date !== undefined) diagnostics.addError({ file, line }, message, date);
+  }
+}
+
 function readStopRows(
   { file, rows, headerIndex }: Sheet,
   labelIndex: number,
@@ -108,6 +120,7 @@ export async function readTableSheet(file: string, context: TableContext): Promi
   const headsignRow = upperRows.find((row) => hasLabel(row.cells, 'headsign'));
   const fieldRows = upperRows.filter((row) => row !== headsignRow);
   const { routeId, directionId, tableWindow } = readTableFields(fieldRows, file, context);
+  checkWindowRows(fieldRows, daysRow, file, diagnostics);
   const stopRows = readStopRows(sheet, labelIndex, context);
   checkColumnsHaveDays(headsignRow ? [headsignRow, ...stopRows] : stopRows, daysRow, file, diagnostics);
 
@@ -134,11 +147,12 @@ export async function readTableSheet(file: string, context: TableContext): Promi
     }
     previousStartByDays.set(formatDaysRule(rule), calls[0].departureSeconds ?? 0);
 
+    const headsign = headsignRow?.cells[columnIndex] ?? '';
     trips.push({
       routeId,
       directionId,
       calendarId: context.calendars.registerCalendar(rule, tableWindow, location),
-      headsign: headsignRow?.cells[columnIndex] || null,
+      headsign: toKey(headsign) === '' ? null : headsign,
       calls,
       callsFile: file,
       location,

@@ -1,6 +1,7 @@
 import {
   buildSheets,
   buildValidSheets,
+  createIslandSheet,
   createTable,
   describeTrips,
   TABLE_FILE,
@@ -45,6 +46,17 @@ describe('days', () => {
     ['Mon-Fri no term', [18]],
   ])('runs "%s" on %j when Thursday is a school break', async (days, expectedDays) => {
     expect(await listActiveDays(days, TERM)).toEqual(expectedDays);
+  });
+
+  it('runs a trip with two periods in both of them', async () => {
+    const files = { 'periods.csv': 'name,from,to\nterm,2027-01-01,2027-02-15\nfair,2027-02-19,2027-02-20' };
+    expect(await listActiveDays('Daily term+fair', files)).toEqual([15, 19, 20]);
+  });
+
+  it.each(['Mon Fri term', 'Mon-Fri term, Sat', 'term'])('refuses the ambiguous "%s"', async (days) => {
+    const table = createTable(`Days,"${days}"`, 'Alfa,07:30', 'Bravo,08:00');
+    const { errors } = await buildSheets({ ...TERM, [TABLE_FILE]: table });
+    expect(errors).toEqual([expect.stringMatching(`:3: error: Expected days .*"${days}"$`)]);
   });
 
   it('runs nothing on a holiday without service', async () => {
@@ -113,6 +125,19 @@ describe('calendar sheet errors', () => {
     ['holidays.csv', 'date,name\n2027-02-29,A', /:2: .*"2027-02-29"/],
   ])('rejects %s with %j', async (file, content, expectedMessage) => {
     expect((await buildSheets({ [file]: content })).errors).toEqual([expect.stringMatching(expectedMessage)]);
+  });
+
+  it('warns when the window was extended and the holidays were not', async () => {
+    const { warnings } = await buildSheets({ 'island.csv': createIslandSheet({ 'valid to': '2027-12-31' }) });
+    expect(warnings).toEqual([expect.stringMatching(/^holidays.csv: .*last holiday.*"2027-02-16"$/)]);
+  });
+
+  it('warns about a period range outside the window, such as one with a mistyped year', async () => {
+    const { warnings } = await buildSheets({
+      'periods.csv': 'name,from,to\nterm,2027-01-01,2027-01-31\nterm,2026-03-01,2026-03-31',
+      'tables/term.csv': createTable('Days,Tue term', 'Alfa,09:30', 'Bravo,10:00'),
+    });
+    expect(warnings).toEqual([expect.stringMatching(/^periods.csv:3: .*outside the validity window/)]);
   });
 
   it('warns when no holiday is listed', async () => {

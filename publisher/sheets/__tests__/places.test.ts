@@ -101,6 +101,12 @@ describe('sheets beside a GTFS feed', () => {
     expect(services[0].exceptions).toEqual([{ date: '2027-02-16', added: false, label: 'Feriado' }]);
   });
 
+  it('refuses a misnamed island.csv, which could mark the feed as a sample', async () => {
+    const files = { ...FEED_FILES, 'Island.csv': createIslandSheet({ sample: 'yes' }) };
+    const { errors } = await buildSource(writeFiles(files));
+    expect(errors).toEqual([expect.stringMatching(/^Island.csv: .*"island.csv"$/)]);
+  });
+
   it('refuses a directory with both tables and a feed', async () => {
     const { errors } = await buildSheets(FEED_FILES);
     expect(errors).toEqual([expect.stringContaining('Expected one source')]);

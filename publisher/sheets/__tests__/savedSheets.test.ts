@@ -50,6 +50,10 @@ describe('sheets as people save them', () => {
     );
   });
 
+  it('ignores the workbook beside a sheet', async () => {
+    expect((await buildSheets({ 'tables/1.xlsx': '', 'stops.ods': '' })).errors).toEqual([]);
+  });
+
   it("warns about a column of the maintainer's own", async () => {
     const { errors, warnings } = await buildSheets({ 'routes.csv': 'line,name,Remarks\n1,Coast,new' });
     expect(errors).toEqual([]);
@@ -69,7 +73,15 @@ describe('sheets that cannot be read', () => {
     ['a missing sheet', { 'stops.csv': null }, /^stops.csv: .*missing/],
     ['no table', { [TABLE_FILE]: null }, /^tables: .*at least one/],
     ['a misnamed sheet', { 'holiday.csv': 'date,name' }, /^holiday.csv: .*Unknown sheet/],
-    ['a missing column', { 'stops.csv': 'name,lat\nAlfa,38.44' }, /^stops.csv: .*columns name, lat, lon/],
+    ['an empty sheet', { 'stops.csv': '' }, /^stops.csv: error: The sheet is empty$/],
+    ['a sheet saved only as a workbook', { 'places.xlsx': '' }, /^places.xlsx: .*"places.csv"$/],
+    ['a table saved only as a workbook', { 'tables/2.xlsx': '' }, /^tables\/2.xlsx: .*Only .csv/],
+    ['a table in a subdirectory', { 'tables/summer/1.csv': '' }, /^tables\/summer: .*Only .csv/],
+    [
+      'a missing column',
+      { 'stops.csv': 'name,lat\nAlfa,38.44' },
+      /^stops.csv: .*columns name, lat, lon.*"name,lat"$/,
+    ],
     ['a duplicate column', { 'routes.csv': 'line,name,Name\n1,A,B' }, /^routes.csv:1: .*Duplicate column/],
     ['a misspelt column', { 'routes.csv': 'line,name,colours\n1,A,' }, /:1: .*expected "colour": "colours"/],
     ['an unquoted comma', { 'routes.csv': 'line,name\n1,Coast, north' }, /:2: .*quote a value.*"north"/],

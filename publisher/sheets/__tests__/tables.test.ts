@@ -1,4 +1,5 @@
 import {
+  BASE_FILES,
   buildSheets,
   buildValidSheets,
   createTable,
@@ -68,8 +69,13 @@ describe('table cells', () => {
     ]);
   });
 
-  it('takes a blank headsign from the last stop', async () => {
-    const table = createTable('Headsign,Centre,', 'Days,Tue,Tue', 'Alfa,07:00,08:00', 'Bravo,07:10,08:10');
+  it.each(['', '-'])('takes the headsign "%s" from the last stop', async (headsign) => {
+    const table = createTable(
+      `Headsign,Centre,${headsign}`,
+      'Days,Tue,Tue',
+      'Alfa,07:00,08:00',
+      'Bravo,07:10,08:10',
+    );
     const { trips } = await buildValidSheets({ [TABLE_FILE]: table });
     expect(trips.map((trip) => trip.headsign)).toEqual(['Centre', 'Bravo']);
   });
@@ -120,6 +126,16 @@ describe('table errors', () => {
       ['Days,Tue,Tue', 'Alfa,23:00,00:20', 'Bravo,23:30,00:50'],
       /:4: .*Ambiguous.*"00:20"/,
     ],
+    [
+      'a field and its value in one cell',
+      ['Valid to: 2027-02-01', 'Days,Tue', 'Alfa,07:30', 'Bravo,08:00'],
+      /:3: .*"valid to" and its value need a cell each/,
+    ],
+    [
+      'a date above the second trip',
+      ['Valid to,,2027-02-01', 'Days,Tue,Tue', 'Alfa,07:30,08:30', 'Bravo,08:00,09:00'],
+      /:3: .*applies to the whole table.*"2027-02-01"/,
+    ],
     ['no days row', ['Alfa,07:30', 'Bravo,08:00'], /Expected a row that starts with "Days"/],
   ])('reports %s once', async (_name, rows, expectedMessage) => {
     expect(await readErrors(...rows)).toEqual([expect.stringMatching(expectedMessage)]);
@@ -133,6 +149,11 @@ describe('table errors', () => {
     expect(errors).toEqual([
       'tables/1.csv:5: error: Several stops match; use one of the ids b1, b2: "Bravo"',
     ]);
+  });
+
+  it('reports a repeated stop row once', async () => {
+    const { errors } = await buildSheets({ 'stops.csv': `${BASE_FILES['stops.csv']}\nBravo,38.45,-28.3` });
+    expect(errors).toEqual(['stops.csv:5: error: Duplicate stop id: "bravo"']);
   });
 
   it('reports a line that routes.csv lacks', async () => {
