@@ -26,7 +26,7 @@ import { compareLatestDepartures } from './ranking';
 import { MAX_MINUTES } from './raptor';
 import type { DayTrip, DayTripItineraries, DayTripQuery } from './types';
 
-export const MIN_STAY_MINUTES = 60;
+const MIN_STAY_MINUTES = 60;
 
 const DESTINATION_KINDS: readonly PlaceKind[] = ['town', 'village', 'sight'];
 

@@ -79,17 +79,16 @@ function readLabel({ state, arrivals }: OneToAllLabels, roundIndex: number, call
 
 /** Proposes the latest departure from `context.boardingCalls`, and its earliest arrival. */
 export function proposeLatestDeparture(labels: OneToAllLabels, context: PathContext): Proposal | null {
-  const proposals = labels.state.rounds.flatMap((round, roundIndex) =>
-    listLatestFirstBuses(labels.state, context.boardingCalls.all, roundIndex, MAX_MINUTES).map(
-      ({ call, row, departureMinutes }): Proposal => {
-        // A label records only the latest run of its call.
-        if (row !== round.latestRows[call])
-          return { departureMinutes, arrivalMinutes: MIN_MINUTES, runs: null };
-        const { endMinutes, runs } = readLabel(labels, roundIndex, call);
-        return { departureMinutes, arrivalMinutes: endMinutes, runs };
-      },
-    ),
-  );
+  const { state } = labels;
+  const proposals = state.rounds.flatMap(({ latestRows }, roundIndex) => {
+    const firstBuses = listLatestFirstBuses(state, context.boardingCalls.all, roundIndex, MAX_MINUTES);
+    return firstBuses.map(({ call, row, departureMinutes }): Proposal => {
+      // The trace records only the latest run of a call.
+      if (row !== latestRows[call]) return { departureMinutes, arrivalMinutes: MIN_MINUTES, runs: null };
+      const { endMinutes, runs } = readLabel(labels, roundIndex, call);
+      return { departureMinutes, arrivalMinutes: endMinutes, runs };
+    });
+  });
   return proposals.sort(compareLatestDepartures)[0] ?? null;
 }
 

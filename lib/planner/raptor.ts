@@ -6,7 +6,7 @@ import type { FootpathGetter } from './walking';
 // arrivals at the destination in time order. Labels are kept between arrivals and only ever move later, so
 // each one is the latest that still reaches the destination by the last arrival added.
 
-export const MAX_BUS_COUNT = 3;
+const MAX_BUS_COUNT = 3;
 export const MIN_TRANSFER_MINUTES = 3;
 
 /** Earlier and later than every time in a network and its mirror. */

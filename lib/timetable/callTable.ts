@@ -79,7 +79,3 @@ export function createCallTable(
 export function getTimeSource(calls: CallTable, row: number): TimeSource {
   return calls.flags[row] & CALL_OFFICIAL_TIME ? 'official' : 'estimated';
 }
-
-export function isPickupAllowed(calls: CallTable, row: number): boolean {
-  return (calls.flags[row] & CALL_PICKUP) !== 0;
-}

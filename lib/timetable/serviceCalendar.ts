@@ -31,16 +31,6 @@ export function getActiveServiceIds(timetable: Timetable, date: ServiceDate): Se
   return new Set(activeServices.map((service) => service.id));
 }
 
-/** Lists the trips whose service date is `date`, in ascending index order. */
-export function listActiveTripIndexes(timetable: Timetable, date: ServiceDate): number[] {
-  const serviceIds = getActiveServiceIds(timetable, date);
-  const tripIndexes: number[] = [];
-  timetable.trips.forEach((trip, tripIndex) => {
-    if (serviceIds.has(trip.serviceId)) tripIndexes.push(tripIndex);
-  });
-  return tripIndexes;
-}
-
 export function hasServiceOnDate(timetable: Timetable, date: ServiceDate): boolean {
   const serviceIds = getActiveServiceIds(timetable, date);
   return timetable.trips.some((trip) => serviceIds.has(trip.serviceId));
