@@ -10,7 +10,8 @@ import { MAX_DATASET_BYTES } from '../../lib/timetable/datasetSchema';
 import { SourceError } from '../source/diagnostics';
 
 const MAX_ZIP_ENTRY_COUNT = 1000;
-const GTFS_FILE_NAME_PATTERN = /^[a-z_]+\.txt$/;
+/** Wider than GTFS allows, so that a misnamed file such as "Calendar_Dates.csv" can be reported. */
+const FEED_FILE_NAME_PATTERN = /^[a-z_]+(\.(txt|csv))+$/i;
 
 interface FeedFile {
   /** The size after decompression. */
@@ -18,9 +19,8 @@ interface FeedFile {
   readChunks(): AsyncIterable<Buffer>;
 }
 
-/** The `.txt` files of a feed, by file name. */
 export interface FeedFiles {
-  hasFile(file: string): boolean;
+  fileNames: string[];
   /** The stream fails with a `SourceError` when the file is unreadable. */
   openFile(file: string): Readable;
   close(): void;
@@ -49,7 +49,7 @@ async function listZipFiles(zipFile: ZipFile, zipName: string): Promise<Map<stri
   const files = new Map<string, FeedFile>();
   for await (const entry of zipFile.eachEntry()) {
     const file = path.posix.basename(entry.fileName);
-    if (!GTFS_FILE_NAME_PATTERN.test(file)) continue;
+    if (!FEED_FILE_NAME_PATTERN.test(file)) continue;
     if (files.has(file)) {
       throw new SourceError({ file: zipName }, 'The archive has two files of one name', entry.fileName);
     }
@@ -61,7 +61,7 @@ async function listZipFiles(zipFile: ZipFile, zipName: string): Promise<Map<stri
 async function listDirectoryFiles(directory: string): Promise<Map<string, FeedFile>> {
   const files = new Map<string, FeedFile>();
   for (const file of await readdir(directory)) {
-    if (!GTFS_FILE_NAME_PATTERN.test(file)) continue;
+    if (!FEED_FILE_NAME_PATTERN.test(file)) continue;
     const filePath = path.join(directory, file);
     files.set(file, {
       byteLength: (await stat(filePath)).size,
@@ -97,7 +97,7 @@ export async function openFeedFiles(feedPath: string): Promise<FeedFiles> {
     const files = zipFile ? await listZipFiles(zipFile, feedName) : await listDirectoryFiles(feedPath);
     checkFileSizes(files);
     return {
-      hasFile: (file) => files.has(file),
+      fileNames: [...files.keys()].sort(),
       openFile: (file) => Readable.from(readFeedFile(files, file), { objectMode: false }),
       close: () => zipFile?.close(),
     };

@@ -17,6 +17,7 @@ export type FeedRecord<Table extends { schema: z.ZodObject }> = z.output<Table['
 /** Reads a feed's files as validated records. A file that the feed lacks has no records. */
 export class FeedReader {
   private readonly rejectedIds = new Map<string, Set<string>>();
+  private readonly unreadableIdColumns = new Set<string>();
 
   constructor(
     readonly files: FeedFiles,
@@ -28,43 +29,24 @@ export class FeedReader {
     this.rejectedIds.set(idColumn, (this.rejectedIds.get(idColumn) ?? new Set<string>()).add(id));
   }
 
+  /** True for every id of `idColumn` when a file that holds such ids is unreadable. */
   isIdRejected(idColumn: string, id: string): boolean {
-    return this.rejectedIds.get(idColumn)?.has(id) ?? false;
+    return this.unreadableIdColumns.has(idColumn) || (this.rejectedIds.get(idColumn)?.has(id) ?? false);
   }
 
-  /** Streams the valid rows to `handleRecord`, and reports every invalid value. */
+  /**
+   * Streams the valid rows to `handleRecord`, and reports every invalid value. A malformed file is reported and
+   * the other files are still read. Throws a `SourceError` when the file exceeds a limit or cannot be opened.
+   */
   async forEachRecord<Schema extends z.ZodObject>(
-    { file, schema, idColumn, maxRowCount }: FeedTable<Schema>,
+    table: FeedTable<Schema>,
     handleRecord: (record: z.output<Schema>, line: number) => void,
   ): Promise<void> {
+    const { file, idColumn, maxRowCount } = table;
+    if (!this.files.fileNames.includes(file)) return;
     await checkLineLimits(this.files.openFile(file), file, maxRowCount);
-    let columns: [name: string, index: number][] | undefined;
-    let invalidRowCount = 0;
-
-    for await (const row of readCsvRows(this.files.openFile(file), file)) {
-      if (!columns) {
-        columns = locateColumns(schema, row, file);
-        continue;
-      }
-      const { cells, line } = row;
-      const values: Record<string, string | undefined> = {};
-      for (const [name, index] of columns) values[name] = cells[index] || undefined;
-      const result = schema.safeParse(values);
-      if (result.success) {
-        handleRecord(result.data, line);
-        continue;
-      }
-
-      for (const { path, message } of result.error.issues) {
-        const column = String(path[0]);
-        this.diagnostics.addError({ file, line }, `${column} ${message}`, values[column] ?? '');
-      }
-      if (idColumn) this.rejectId(idColumn, values[idColumn] ?? '');
-      invalidRowCount += 1;
-      if (invalidRowCount === MAX_INVALID_ROW_COUNT) {
-        throw new SourceError({ file, line }, `Reading stopped after ${MAX_INVALID_ROW_COUNT} invalid rows`);
-      }
-    }
+    const result = await this.diagnostics.catchSourceError(() => this.parseRecords(table, handleRecord));
+    if (result === null && idColumn) this.unreadableIdColumns.add(idColumn);
   }
 
   async listRecords<Schema extends z.ZodObject>(
@@ -76,20 +58,69 @@ export class FeedReader {
     });
     return records;
   }
+
+  private async parseRecords<Schema extends z.ZodObject>(
+    { file, schema, idColumn }: FeedTable<Schema>,
+    handleRecord: (record: z.output<Schema>, line: number) => void,
+  ): Promise<void> {
+    let header: FeedHeader | undefined;
+    let invalidRowCount = 0;
+
+    for await (const row of readCsvRows(this.files.openFile(file), file)) {
+      if (!header) {
+        header = parseHeader(schema, row, file);
+        continue;
+      }
+      const { cells, line } = row;
+      const values: Record<string, string | undefined> = {};
+      for (const [name, index] of header.columns) values[name] = cells[index] || undefined;
+      const extraCell = cells.slice(header.cellCount).find((cell) => cell !== '');
+      const result = schema.safeParse(values);
+      if (extraCell !== undefined) {
+        const message = 'A cell has no column header; quote a value that contains a comma';
+        this.diagnostics.addError({ file, line }, message, extraCell);
+      } else if (result.success) {
+        handleRecord(result.data, line);
+        continue;
+      }
+
+      for (const { path, message } of result.error?.issues ?? []) {
+        const column = String(path[0]);
+        this.diagnostics.addError({ file, line }, `${column} ${message}`, values[column] ?? '');
+      }
+      if (idColumn) this.rejectId(idColumn, values[idColumn] ?? '');
+      invalidRowCount += 1;
+      if (invalidRowCount === MAX_INVALID_ROW_COUNT) {
+        throw new SourceError({ file, line }, `Reading stopped after ${MAX_INVALID_ROW_COUNT} invalid rows`);
+      }
+    }
+    if (!header) throw new SourceError({ file }, 'The file is empty; it needs at least a header row');
+  }
 }
 
-/** Returns the index of each schema column in `header`. Extra columns are ignored. */
-function locateColumns(schema: z.ZodObject, header: CsvRow, file: string): [string, number][] {
-  const columns = Object.keys(schema.shape).map((name): [string, number] => [
-    name,
-    header.cells.indexOf(name),
-  ]);
-  const missingNames = columns
-    .filter(([name, index]) => index === -1 && !schema.shape[name].safeParse(undefined).success)
-    .map(([name]) => name);
+interface FeedHeader {
+  /** The schema's columns that the file has. Other columns are ignored. */
+  columns: [name: string, index: number][];
+  cellCount: number;
+}
+
+/** Matches in any letter case, because an ignored "Pickup_Type" would change the timetable. */
+function parseHeader(schema: z.ZodObject, { cells, line }: CsvRow, file: string): FeedHeader {
+  const headerNames = cells.map((cell) => cell.toLowerCase());
+  const names = Object.keys(schema.shape);
+  const missingNames = names.filter(
+    (name) => !headerNames.includes(name) && !schema.shape[name].safeParse(undefined).success,
+  );
   if (missingNames.length > 0) {
-    const message = `The header lacks the required columns ${missingNames.join(', ')}`;
-    throw new SourceError({ file, line: header.line }, message, header.cells.join(','));
+    const message = `The first row must be a comma-separated header with ${missingNames.join(', ')}`;
+    throw new SourceError({ file, line }, message, cells.join(','));
   }
-  return columns.filter(([, index]) => index !== -1);
+  const duplicateName = names.find((name) => headerNames.indexOf(name) !== headerNames.lastIndexOf(name));
+  if (duplicateName) throw new SourceError({ file, line }, 'Duplicate column', duplicateName);
+  return {
+    columns: names
+      .filter((name) => headerNames.includes(name))
+      .map((name) => [name, headerNames.indexOf(name)]),
+    cellCount: cells.length,
+  };
 }

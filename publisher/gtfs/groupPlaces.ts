@@ -1,6 +1,6 @@
 import type { KnownPlace } from '../../lib/islands';
-import { tokenize } from '../../lib/search/tokenize';
 import { getDistanceMeters, type Coordinates } from '../../lib/timetable/geometry';
+import { toSlug } from '../sheets/cellValues';
 import type { SourcePlace, SourceStop } from '../source/sourceModel';
 import { getNameKey } from './nameWords';
 
@@ -89,7 +89,7 @@ function listLocalityPlaces({ name, knownPlace, stops }: Locality): SourcePlace[
     if (!matchedPlace && new Set(cluster.map((stop) => stop.name)).size < 2) return [];
     const { lat, lon, location } = findCentreStop(cluster);
     return {
-      id: tokenize(name).join('-'),
+      id: toSlug(name),
       name,
       aliases: matchedPlace?.aliases ?? [],
       kind: matchedPlace?.kind ?? 'village',
@@ -106,7 +106,7 @@ function qualifyHomonyms(homonyms: SourcePlace[], towns: SourcePlace[]): SourceP
   return homonyms.map((place) => {
     if (homonyms.length === 1 || place.kind === 'town' || towns.length === 0) return place;
     const name = `${place.name} (${findNearest(towns, place).name})`;
-    return { ...place, id: tokenize(name).join('-'), name, aliases: [place.name, ...place.aliases] };
+    return { ...place, id: toSlug(name), name, aliases: [place.name, ...place.aliases] };
   });
 }
 

@@ -27,7 +27,8 @@ async function readWeeklyCalendars(reader: FeedReader): Promise<SourceCalendar[]
     calendars.push({
       id,
       location,
-      weeklyPattern: { weekdays, startDate, endDate },
+      // Some exporters write a row of zeros for a service that calendar_dates.txt defines.
+      weeklyPattern: weekdays.length === 0 ? null : { weekdays, startDate, endDate },
       addedDates: [],
       removedDates: [],
     });
@@ -38,6 +39,7 @@ async function readWeeklyCalendars(reader: FeedReader): Promise<SourceCalendar[]
 /** Merges calendar.txt and calendar_dates.txt. Either can define a service alone. */
 export async function readCalendars(reader: FeedReader): Promise<SourceCalendar[]> {
   const calendars = await readWeeklyCalendars(reader);
+  const weeklyCalendarCount = calendars.length;
   const calendarById = indexById(calendars);
   const exceptionTypes = new Map<string, string>();
 
@@ -64,5 +66,14 @@ export async function readCalendars(reader: FeedReader): Promise<SourceCalendar[
     }
     (type === '1' ? calendar.addedDates : calendar.removedDates).push(date);
   });
+
+  for (const { id, addedDates, location } of calendars.slice(weeklyCalendarCount)) {
+    if (addedDates.length > 0 || reader.isIdRejected('service_id', id)) continue;
+    reader.diagnostics.addWarning(
+      location,
+      'Dates are removed from a service that is not in calendar.txt',
+      id,
+    );
+  }
   return calendars;
 }

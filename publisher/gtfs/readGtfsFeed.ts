@@ -2,6 +2,7 @@ import path from 'node:path';
 
 import { getDistanceToIslandMeters, ISLANDS, type BundledIsland } from '../../lib/islands';
 import { SourceError, type Diagnostics } from '../source/diagnostics';
+import { reportMisnamedFiles } from '../source/fileNames';
 import type { SourceStop, SourceTimetable, SourceTrip } from '../source/sourceModel';
 import { expandFrequencies } from './expandFrequencies';
 import { openFeedFiles, type FeedFiles } from './feedFiles';
@@ -26,10 +27,14 @@ const REQUIRED_FILES = [
   ['calendar.txt', 'calendar_dates.txt'],
 ];
 
+const OPTIONAL_FILES = ['frequencies.txt', 'shapes.txt', 'feed_info.txt', 'attributions.txt'];
+
 const ISLAND_SAMPLE_STOP_COUNT = 20;
 
 function checkRequiredFiles(files: FeedFiles, feedPath: string): void {
-  const missingFiles = REQUIRED_FILES.filter((alternatives) => !alternatives.some(files.hasFile));
+  const missingFiles = REQUIRED_FILES.filter(
+    (alternatives) => !alternatives.some((file) => files.fileNames.includes(file)),
+  );
   if (missingFiles.length === 0) return;
   const names = missingFiles.map((alternatives) => alternatives.join(' or ')).join(', ');
   throw new SourceError({ file: path.basename(feedPath) }, 'The feed lacks required files', names);
@@ -64,7 +69,7 @@ async function readTimetable(reader: FeedReader): Promise<SourceTimetable> {
   const feedTrips = await readTrips(reader);
 
   const island = findFeedIsland(feedStops);
-  if (island && firstAgency.agency_timezone !== AZORES_TIME_ZONE) {
+  if (island && firstAgency && firstAgency.agency_timezone !== AZORES_TIME_ZONE) {
     const message = `agency_timezone is not ${AZORES_TIME_ZONE}; check that the times are the island's local times`;
     reader.diagnostics.addWarning(firstAgency.location, message, firstAgency.agency_timezone ?? '');
   }
@@ -96,12 +101,13 @@ async function readTimetable(reader: FeedReader): Promise<SourceTimetable> {
 }
 
 /**
- * Reads a GTFS zip archive or directory. Invalid rows are reported to `diagnostics` and omitted.
- * Throws a `SourceError` when a required file is missing or unreadable, or when the feed exceeds a limit.
+ * Reads a GTFS zip archive or directory. Invalid rows and files are reported to `diagnostics` and omitted.
+ * Throws a `SourceError` when a required file is missing or a file cannot be opened, or when the feed exceeds a limit.
  */
 export async function readGtfsFeed(feedPath: string, diagnostics: Diagnostics): Promise<SourceTimetable> {
   const files = await openFeedFiles(feedPath);
   try {
+    reportMisnamedFiles(files.fileNames, [...REQUIRED_FILES.flat(), ...OPTIONAL_FILES], diagnostics);
     checkRequiredFiles(files, feedPath);
     return await readTimetable(new FeedReader(files, diagnostics));
   } finally {

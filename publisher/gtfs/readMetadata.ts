@@ -1,8 +1,14 @@
 import { provenanceSchema, type Provenance } from '../../lib/timetable/datasetSchema';
-import { SourceError, type Diagnostics } from '../source/diagnostics';
+import type { Diagnostics } from '../source/diagnostics';
 import type { SourceMetadata } from '../source/sourceModel';
 import type { FeedReader, FeedRecord } from './feedReader';
-import { AGENCY_TABLE, ATTRIBUTIONS_TABLE, FEED_INFO_TABLE } from './tableSchemas';
+import {
+  AGENCY_TABLE,
+  ATTRIBUTIONS_TABLE,
+  CALENDAR_DATES_TABLE,
+  CALENDAR_TABLE,
+  FEED_INFO_TABLE,
+} from './tableSchemas';
 
 export const AZORES_TIME_ZONE = 'Atlantic/Azores';
 const PORTUGUESE_TIME_ZONES = [AZORES_TIME_ZONE, 'Atlantic/Madeira', 'Europe/Lisbon'];
@@ -12,7 +18,7 @@ type AgencyRecord = FeedRecord<typeof AGENCY_TABLE>;
 interface FeedMetadata {
   metadata: SourceMetadata;
   /** GTFS requires one time zone for all agencies, so the first agency stands for the feed. */
-  firstAgency: AgencyRecord;
+  firstAgency: AgencyRecord | undefined;
   isPortuguese: boolean;
 }
 
@@ -42,19 +48,24 @@ function getOperatorContact(agency: AgencyRecord, diagnostics: Diagnostics): Pro
 /** Derives the operator, window and provenance from what the feed states. It states no date of a check. */
 export async function readMetadata(reader: FeedReader): Promise<FeedMetadata> {
   const agencies = await reader.listRecords(AGENCY_TABLE);
+  const firstAgency = agencies.at(0);
+  if (!firstAgency && !reader.diagnostics.hasErrors()) {
+    reader.diagnostics.addError({ file: AGENCY_TABLE.file }, 'The file lists no agency');
+  }
   const feedInfo = (await reader.listRecords(FEED_INFO_TABLE)).at(0);
   const attributions = await reader.listRecords(ATTRIBUTIONS_TABLE);
-  const firstAgency = agencies.at(0);
-  if (!firstAgency) throw new SourceError({ file: AGENCY_TABLE.file }, 'The file has no valid agency');
 
   const operatorName = joinUniqueNames(agencies.map((agency) => agency.agency_name));
   const publisherName = feedInfo?.feed_publisher_name ?? operatorName;
   const versionSuffix = feedInfo?.feed_version ? `, version ${feedInfo.feed_version}` : '';
-  const language = firstAgency.agency_lang ?? feedInfo?.feed_lang;
+  const language = firstAgency?.agency_lang ?? feedInfo?.feed_lang;
+  const calendarTable = reader.files.fileNames.includes(CALENDAR_TABLE.file)
+    ? CALENDAR_TABLE
+    : CALENDAR_DATES_TABLE;
 
   return {
     metadata: {
-      location: (feedInfo ?? firstAgency).location,
+      location: feedInfo?.feed_end_date ? feedInfo.location : { file: calendarTable.file },
       operatorName,
       validFrom: feedInfo?.feed_start_date,
       validTo: feedInfo?.feed_end_date,
@@ -62,7 +73,7 @@ export async function readMetadata(reader: FeedReader): Promise<FeedMetadata> {
         source: `GTFS feed: ${publisherName}${versionSuffix}`,
         credit: joinUniqueNames([publisherName, ...attributions.map((record) => record.organization_name)]),
         // A dataset has one contact, which would be wrong for the routes of a second agency.
-        operatorContact: agencies.length === 1 ? getOperatorContact(firstAgency, reader.diagnostics) : {},
+        operatorContact: agencies.length === 1 ? getOperatorContact(agencies[0], reader.diagnostics) : {},
         validToSetBy: 'operator',
         isSample: false,
       },
@@ -70,6 +81,6 @@ export async function readMetadata(reader: FeedReader): Promise<FeedMetadata> {
     firstAgency,
     isPortuguese: language
       ? /^pt\b/i.test(language)
-      : PORTUGUESE_TIME_ZONES.includes(firstAgency.agency_timezone ?? ''),
+      : PORTUGUESE_TIME_ZONES.includes(firstAgency?.agency_timezone ?? ''),
   };
 }

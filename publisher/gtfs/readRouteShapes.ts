@@ -26,7 +26,7 @@ export async function readRouteShapes(
   trips: readonly FeedTrip[],
 ): Promise<Map<string, Route['shape']>> {
   const shapedTrips = trips.filter((trip): trip is FeedTrip & { shapeId: string } => trip.shapeId !== null);
-  if (shapedTrips.length > 0 && !reader.files.hasFile(SHAPES_TABLE.file)) {
+  if (shapedTrips.length > 0 && !reader.files.fileNames.includes(SHAPES_TABLE.file)) {
     const [{ location, shapeId }] = shapedTrips;
     const message = 'shape_id is set but the feed has no shapes.txt, so routes are drawn from stop to stop';
     reader.diagnostics.addWarning(location, message, shapeId);

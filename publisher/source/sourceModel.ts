@@ -27,6 +27,7 @@ interface Located {
   location: SourceLocation;
 }
 
+/** `location` is where the source sets the end of its validity window. */
 export interface SourceMetadata extends Located {
   /** Defaults to the name of a known island id, and otherwise to the id. */
   islandName?: string;

@@ -23,6 +23,8 @@ describe('one fault gives one error, with its file, line and value', () => {
     ['an unknown trip', appendRow('stop_times.txt', 'X,09:00:00,09:00:00,A,1'), 'stop_times.txt:5', 'X'],
     ['an unknown stop', replaceText('stop_times.txt', ',B,', ',X,'), 'stop_times.txt:3', 'X'],
     ['a missing column', replaceText('stop_times.txt', 'stop_id', 'stop'), 'stop_times.txt:1', 'trip_id'],
+    ['a duplicate column', replaceText('trips.txt', 'trip_id', 'trip_id,trip_id'), 'trips.txt:1', 'trip_id'],
+    ['decimal commas', replaceText('stops.txt', '38.47,-28.43', '38,47,-28,43'), 'stops.txt:3', '-28'],
     ['a repeated trip_id', appendRow('trips.txt', 'R,S,T'), 'trips.txt:3', 'T'],
     ['an unknown service', appendRow('trips.txt', 'R,X,U'), 'trips.txt:3', 'X'],
     [
@@ -106,10 +108,31 @@ it('reports the faults of several files in one run', async () => {
   ]);
 });
 
+it('reads on after a malformed file, without reporting references to it', async () => {
+  const { errors } = await importFeed({
+    ...replaceText('agency.txt', ',', ';'),
+    ...replaceText('stops.txt', ',', ';'),
+    ...replaceText('routes.txt', ',3', ',bus'),
+  });
+  expect(errors.map((error) => error.split(': ')[0])).toEqual([
+    'agency.txt:1',
+    'stops.txt:1',
+    'routes.txt:2',
+  ]);
+});
+
+it.each<[string, FeedLines, RegExp]>([
+  ['an empty optional file', { 'calendar_dates.txt': [] }, /^calendar_dates.txt: .*empty/],
+  ['a misnamed optional file', { 'Calendar_Dates.csv': [] }, /^Calendar_Dates.csv: .*"calendar_dates.txt"$/],
+  ['a feed without an agency', { 'agency.txt': ['agency_name'] }, /^agency.txt: .*no agency/],
+])('refuses %s', async (_, overrides, expectedMessage) => {
+  expect((await importFeed(overrides)).errors).toEqual([expect.stringMatching(expectedMessage)]);
+});
+
 it('refuses a feed whose files have no rows', async () => {
   const { errors } = await importFeed({
     'calendar.txt': [CALENDAR_HEADER],
-    'trips.txt': [],
+    'trips.txt': DEFAULT_FEED['trips.txt'].slice(0, 1),
     'stop_times.txt': [STOP_TIMES_HEADER],
   });
   expect(errors).toEqual([expect.stringContaining('no trip runs')]);
@@ -121,6 +144,10 @@ describe('warnings', () => {
     ['agency_timezone is not Atlantic/Azores', replaceText('agency.txt', 'Atlantic/Azores', 'Europe/Lisbon')],
     ['Omitted an invalid agency_url', replaceText('agency.txt', 'https://', 'ftp://')],
     ['the feed has no shapes.txt', { 'trips.txt': ['route_id,service_id,trip_id,shape_id', 'R,S,T,X'] }],
+    [
+      'removed from a service that is not in calendar.txt',
+      { 'calendar_dates.txt': ['service_id,date,exception_type', 's,20270105,2'] },
+    ],
     [
       'pickup_type 2',
       { 'stop_times.txt': [`${STOP_TIMES_HEADER},pickup_type`, 'T,8:00:00,,A,1,2', 'T,8:20:00,,C,2'] },

@@ -28,6 +28,13 @@ describe('feed packaging', () => {
     expect(dataset).toEqual((await importFeed()).dataset);
   });
 
+  it('reads column names in any letter case', async () => {
+    const { dataset } = await importFeed({
+      'trips.txt': ['ROUTE_ID,service_id,trip_id,Direction_ID', 'R,S,T,1'],
+    });
+    expect(dataset?.trips[0].directionId).toBe(1);
+  });
+
   it('refuses a zip with two feeds', async () => {
     const { errors } = await importZip({ ...moveFiles('summer/'), ...moveFiles('winter/') });
     expect(errors).toEqual(['feed.zip: error: The archive has two files of one name: "winter/agency.txt"']);

@@ -1,4 +1,11 @@
-import { DEFAULT_FEED, importFeed, readFeed, STOP_TIMES_HEADER, type FeedLines } from './feedBuilder';
+import {
+  CALENDAR_HEADER,
+  DEFAULT_FEED,
+  importFeed,
+  readFeed,
+  STOP_TIMES_HEADER,
+  type FeedLines,
+} from './feedBuilder';
 
 const FREQUENCIES_HEADER = 'trip_id,start_time,end_time,headway_secs,exact_times';
 
@@ -141,4 +148,12 @@ it('drops and reports a duplicate trip and an unserved stop', async () => {
     expect.stringMatching(/^trips.txt:3: .*duplicate/),
     expect.stringMatching(/^stops.txt:3: /),
   ]);
+});
+
+it('infers the weekdays of a service whose calendar.txt row has none', async () => {
+  const { dataset } = await importFeed({
+    'calendar.txt': [CALENDAR_HEADER, 'S,0,0,0,0,0,0,0,20270104,20270228'],
+    'calendar_dates.txt': ['service_id,date,exception_type', 'S,20270105,1', 'S,20270112,1', 'S,20270119,1'],
+  });
+  expect(dataset?.services).toMatchObject([{ operatingWeekdays: [2], exceptions: [] }]);
 });
