@@ -1,4 +1,5 @@
 import type { ManifestEntry } from '../lib/datasets/manifestSchema';
+import { findIsland, ISLANDS } from '../lib/islands';
 import type { ServiceDate } from '../lib/timetable/calendar';
 import { pathSegmentSchema, type Dataset } from '../lib/timetable/datasetSchema';
 import { DatasetValidationError, validateDataset } from '../lib/timetable/datasetValidation';
@@ -7,8 +8,9 @@ import { resolveValidityWindow } from './compile/validityWindow';
 import { assignVersion } from './output/datasetFile';
 import { SourceError, type Diagnostics } from './source/diagnostics';
 import { readSource } from './source/readSource';
-import { verifySampleFlag, type IslandSource } from './sourceDirectories';
+import type { IslandSource } from './sourceDirectories';
 import { verifyExpiry, verifyReplacement, verifyServiceCoverage } from './verify/verifyDates';
+import { verifySampleFlag } from './verify/verifySampleFlag';
 import { verifySource } from './verify/verifySource';
 
 export interface BuildOptions extends IslandSource {
@@ -44,6 +46,14 @@ export function buildDataset(options: BuildOptions, diagnostics: Diagnostics): P
       const message =
         'The island id must be 1 to 64 ASCII letters, digits, "-" or "_", and start with no symbol';
       throw new SourceError(location, message, options.islandId);
+    }
+    if (!findIsland(options.islandId)?.covered) {
+      const coveredIds = ISLANDS.filter((island) => island.covered).map((island) => island.id);
+      diagnostics.addWarning(
+        location,
+        `The app shows only the ids ${coveredIds.join(', ')}`,
+        options.islandId,
+      );
     }
     const compiledDataset = await compileSource(options, diagnostics);
     if (!compiledDataset) return null;

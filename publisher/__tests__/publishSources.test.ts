@@ -7,6 +7,7 @@ import { readManifest } from '../output/outputDirectory';
 import { publishSources } from '../publishSources';
 import { formatPublicationReport } from '../report';
 import {
+  BASE_FILES,
   createIslandSheet,
   createTable,
   createTemporaryDirectory,
@@ -133,6 +134,26 @@ describe('replacing a published version', () => {
     expect(report).toContain('include the current timetable period');
   });
 
+  it('refuses only later tables on a day without buses too', async () => {
+    const rows = ['Days,Mon-Fri', 'Alfa,07:00', 'Bravo,07:10'];
+    await publishIslands({ pico: { [TABLE_FILE]: createTable(...rows) } });
+    const laterTable = { [TABLE_FILE]: createTable('Valid from,2027-03-01', ...rows) };
+    const { report } = await publishIslands({ pico: laterTable }, '2027-01-17');
+    expect(report).toContain('include the current timetable period: "2027-01-18"');
+  });
+
+  it('refuses a gap between an ended table and a later one', async () => {
+    const rows = ['Days,Daily', 'Alfa,07:00', 'Bravo,07:10'];
+    await publishIslands({ pico: {} });
+    const { report } = await publishIslands({
+      pico: {
+        [TABLE_FILE]: createTable('Valid to,2027-01-05', ...rows),
+        'tables/later.csv': createTable('Valid from,2027-03-01', ...rows),
+      },
+    });
+    expect(report).toContain(`include the current timetable period: "${TODAY}"`);
+  });
+
   it('accepts a later start from its first date', async () => {
     await publishIslands({ pico: {} });
     expect((await publishIslands({ pico: FEBRUARY_ONWARDS }, '2027-02-01')).isPublished).toBe(true);
@@ -171,6 +192,33 @@ describe('report', () => {
       pico: { 'island.csv': createIslandSheet({ credit: 'Other' }) },
     });
     expect(report).toMatch(/Replaces version \w+\n {2}Provenance changed\n\n/);
+  });
+
+  it('lists the trips whose dates changed, with the first such date', async () => {
+    const buildFiles = (days: string) => ({
+      'periods.csv': 'name,from,to\nterm,2027-01-01,2027-01-31',
+      [TABLE_FILE]: createTable(`Days,${days}`, 'Alfa,07:00,08:00', 'Bravo,07:10,08:10'),
+    });
+    await publishIslands({ pico: buildFiles('Tue,Tue term') });
+    expect((await publishIslands({ pico: buildFiles('Tue term,Tue') })).report).toContain(
+      'Trips with other dates (2): line 1, weekday 07:00 from Alfa, first on 2027-02-02;',
+    );
+  });
+
+  it('lists no trip when only the window was extended', async () => {
+    await publishIslands({ pico: {} });
+    const { report } = await publishIslands({
+      pico: { 'island.csv': createIslandSheet({ 'valid to': '2027-04-30' }) },
+    });
+    expect(report).toMatch(/Replaces version \w+\n {2}Validity: .*\n\n/);
+  });
+
+  it('says how far a stop moved', async () => {
+    await publishIslands({ pico: {} });
+    const { report } = await publishIslands({
+      pico: { 'stops.csv': BASE_FILES['stops.csv'].replace('38.45', '38.46') },
+    });
+    expect(report).toContain('Stops moved (1): Bravo by 1112 m');
   });
 
   it('lists what changed', async () => {

@@ -3,7 +3,8 @@ import { join } from 'node:path';
 
 import type { Dataset } from '../../lib/timetable/datasetSchema';
 import { Diagnostics } from '../source/diagnostics';
-import { listSources, TIMETABLES_DIRECTORY, verifySampleFlag } from '../sourceDirectories';
+import { listSources, TIMETABLES_DIRECTORY } from '../sourceDirectories';
+import { verifySampleFlag } from '../verify/verifySampleFlag';
 import { buildSource, createTemporaryDirectory, describeTrips, listMessages } from './sheetFixture';
 
 const TERM_TUESDAY = '2027-01-12';

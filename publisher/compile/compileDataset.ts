@@ -14,6 +14,7 @@ import { groupBy, indexById } from '../collections';
 import { checkDatasetByteLength, checkStopTimeCount } from '../limits';
 import type { Diagnostics } from '../source/diagnostics';
 import type { SourceStop, SourceTimetable, SourceTrip } from '../source/sourceModel';
+import { verifyOverlaps } from '../verify/verifyOverlaps';
 import { resolveCalendar } from './activeCalendar';
 import { selectTrips, type SelectedTrip } from './selectTrips';
 import { splitIntoServices } from './services';
@@ -132,6 +133,7 @@ export function compileDataset(
 ): Dataset {
   const selectedTrips = selectTrips(source.trips, buildServicesByCalendarId(source, window), diagnostics);
   checkLimits(selectedTrips);
+  verifyOverlaps(selectedTrips, window, diagnostics);
 
   const sourceStopById = indexById(source.stops);
   const getStops: GetStops = (trip) => trip.calls.map((call) => sourceStopById.get(call.stopId)!);

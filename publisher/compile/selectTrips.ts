@@ -4,7 +4,7 @@ import type { SourceTrip } from '../source/sourceModel';
 import { getStatedTimes } from './stopTimes';
 
 /** Equal for services that run on the same dates by the same rule, whatever their ids. */
-export function getServiceSignature({ dayType, operatingWeekdays, startDate, endDate, exceptions }: Service) {
+function getServiceSignature({ dayType, operatingWeekdays, startDate, endDate, exceptions }: Service) {
   const exceptionDates = exceptions.map(({ date, added }) => [date, added]);
   return JSON.stringify([dayType, operatingWeekdays, startDate, endDate, exceptionDates]);
 }

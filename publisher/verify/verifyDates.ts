@@ -15,11 +15,11 @@ import {
 import type { Dataset } from '../../lib/timetable/datasetSchema';
 import { isServiceActive } from '../../lib/timetable/serviceCalendar';
 import { groupBy } from '../collections';
+import { listCheckedDates } from '../compile/activeDates';
 import { SourceError, type Diagnostics } from '../source/diagnostics';
 import type { SourceLocation, SourceMetadata } from '../source/sourceModel';
 
-/** Some feeds end in 2099 or 9999, so the search for dates without service is bounded. */
-const MAX_CHECKED_DAYS = 5 * 366;
+const DAYS_PER_WEEK = 7;
 
 export function formatWindow({ validFrom, validTo }: ValidityWindow): string {
   return `${validFrom} to ${validTo}`;
@@ -59,19 +59,29 @@ export function verifyReplacement(
   }
 }
 
-/** Catches a source whose window still covers today, but whose current timetable period has been deleted. */
+/**
+ * Catches a source whose window still covers today, but whose current timetable period has been deleted. Today
+ * can be a day without buses, so the test is on the published version's next date with service.
+ */
 export function verifyCurrentPeriodKept(
   dataset: Dataset,
   publishedDataset: Dataset,
   today: ServiceDate,
   location: SourceLocation,
 ): void {
-  const hasServiceToday = ({ services }: Dataset) =>
-    services.some((service) => isServiceActive(service, today));
-  const [firstStartDate] = dataset.services.map((service) => service.startDate).sort();
-  if (firstStartDate <= today || hasServiceToday(dataset) || !hasServiceToday(publishedDataset)) return;
-  const message = `The published version has trips today (${today}) and these start later; include the current timetable period`;
-  throw new SourceError(location, message, firstStartDate);
+  const hasService = ({ island, services }: Dataset, date: ServiceDate) =>
+    isWithinValidity(date, island) && services.some((service) => isServiceActive(service, date));
+  const weekDates = listServiceDates(today, addServiceDays(today, DAYS_PER_WEEK - 1));
+  const nextDate = weekDates.find((date) => hasService(publishedDataset, date));
+  if (nextDate === undefined || !isWithinValidity(nextDate, dataset.island)) return;
+
+  const hasPeriod = dataset.services.some(
+    ({ startDate, endDate }) => startDate <= nextDate && nextDate <= endDate,
+  );
+  if (hasPeriod || hasService(dataset, nextDate)) return;
+  const message =
+    'The published version has trips on a date for which this one has no timetable; include the current timetable period';
+  throw new SourceError(location, message, nextDate);
 }
 
 function formatDateRanges(dates: ServiceDate[]): string[] {
@@ -90,8 +100,7 @@ export function verifyServiceCoverage(
   { location: { file } }: SourceMetadata,
   diagnostics: Diagnostics,
 ): void {
-  const lastOffset = Math.min(countDaysBetween(island.validFrom, island.validTo), MAX_CHECKED_DAYS);
-  const dates = listServiceDates(island.validFrom, addServiceDays(island.validFrom, lastOffset));
+  const dates = listCheckedDates(island);
   const unservedDates = new Set(
     dates.filter((date) => !services.some((service) => isServiceActive(service, date))),
   );

@@ -8,6 +8,9 @@ import type { SourceTimetable, SourceTrip } from '../source/sourceModel';
 const END_OF_SERVICE_DAY_SECONDS = 48 * 3600;
 /** Measured along straight lines, which are shorter than any road. */
 const MAX_SPEED_KMH = 100;
+/** Slower than a walk for this long suggests a mistyped hour, or a cell in the wrong column. */
+const MIN_SPEED_KMH = 4.5;
+const MIN_SLOW_SECONDS = 3600;
 /** Times are rounded to minutes, so a hop can take up to this much longer than it appears to. */
 const ROUNDING_SECONDS = 60;
 
@@ -44,10 +47,18 @@ export function verifyTripTimes({ id, calls, callsFile }: SourceTrip, diagnostic
   });
 }
 
+function describeSpeedProblem(meters: number, seconds: number): string | null {
+  const speedKmh = (meters / (seconds + ROUNDING_SECONDS)) * 3.6;
+  if (speedKmh > MAX_SPEED_KMH) return `Impossible speed, over ${MAX_SPEED_KMH} km/h`;
+  if (speedKmh < MIN_SPEED_KMH && seconds >= MIN_SLOW_SECONDS)
+    return `Implausible speed, under ${MIN_SPEED_KMH} km/h`;
+  return null;
+}
+
 /** Compares consecutive stated times, and warns once for each pair of stops. */
 export function verifySpeeds({ stops, trips }: SourceTimetable, diagnostics: Diagnostics): void {
   const stopById = indexById(stops);
-  const reportedPairs = new Set<string>();
+  const reportedKeys = new Set<string>();
   for (const { calls, callsFile } of trips) {
     const tripStops = calls.flatMap((call) => stopById.get(call.stopId) ?? []);
     if (tripStops.length < calls.length) continue;
@@ -59,13 +70,13 @@ export function verifySpeeds({ stops, trips }: SourceTimetable, diagnostics: Dia
       if (previous && times.arrivalSeconds >= previous.departureSeconds) {
         const meters = cumulativeMeters[index] - cumulativeMeters[previous.index];
         const seconds = times.arrivalSeconds - previous.departureSeconds;
-        const isTooFast = (meters / (seconds + ROUNDING_SECONDS)) * 3.6 > MAX_SPEED_KMH;
-        const pair = isTooFast && `${tripStops[previous.index].name} to ${tripStops[index].name}`;
-        if (pair && !reportedPairs.has(pair)) {
-          reportedPairs.add(pair);
+        const message = describeSpeedProblem(meters, seconds);
+        const pair = message && `${tripStops[previous.index].name} to ${tripStops[index].name}`;
+        if (pair && !reportedKeys.has(message + pair)) {
+          reportedKeys.add(message + pair);
           diagnostics.addWarning(
             { file: callsFile, line: call.line },
-            `Impossible speed, over ${MAX_SPEED_KMH} km/h`,
+            message,
             `${Math.round(meters)} m in ${seconds} s at ${formatSeconds(times.arrivalSeconds)}, ${pair}`,
           );
         }

@@ -112,6 +112,25 @@ describe('warnings', () => {
     ]);
   });
 
+  it('warns about a mistyped hour that keeps the times in order', async () => {
+    const table = createTable('Days,Daily', 'Alfa,07:30', 'Bravo,', 'São Carlos,18:10');
+    const { warnings } = await buildSheets({ [TABLE_FILE]: table });
+    expect(warnings).toEqual([expect.stringMatching(/:6: .*Implausible speed.*18:10, Alfa to São Carlos/)]);
+  });
+
+  it('warns when a new timetable period runs beside an old one that has no end', async () => {
+    const table = createTable('Valid from,2027-03-01', 'Days,Daily', 'Alfa,07:30', 'São Carlos,08:15');
+    const { warnings } = await buildSheets({ 'tables/march.csv': table });
+    expect(warnings).toEqual([
+      expect.stringMatching(/^tables\/march.csv:4: .*start together.*\(tables\/1.csv\), first on 2027-03-01/),
+    ]);
+  });
+
+  it('warns about an island id that the app does not show', async () => {
+    const { warnings } = await buildSource(writeSheets(), { islandId: 'Pico' });
+    expect(warnings).toEqual([expect.stringMatching(/shows only the ids .*pico.*: "Pico"$/)]);
+  });
+
   it.each([
     ['2027-03-16', []],
     ['2027-03-17', ['island.csv:6: warning: The validity window ends soon: "2027-03-31"']],
