@@ -6,7 +6,7 @@ import { getStatedTimes } from '../compile/stopTimes';
 import type { Diagnostics } from '../source/diagnostics';
 import type { SourceTrip } from '../source/sourceModel';
 
-function getJourneyKey({ trip: { routeId, directionId, calls } }: SelectedTrip): string {
+function getOverlapKey({ trip: { routeId, directionId, calls } }: SelectedTrip): string {
   const startSeconds = getStatedTimes(calls[0])?.departureSeconds;
   return JSON.stringify([
     routeId,
@@ -27,7 +27,7 @@ export function verifyOverlaps(
   diagnostics: Diagnostics,
 ): void {
   const listActiveDates = createActiveDateLookup(window);
-  for (const group of groupBy(selectedTrips, getJourneyKey).values()) {
+  for (const group of groupBy(selectedTrips, getOverlapKey).values()) {
     if (group.length === 1) continue;
     const tripByDate = new Map<ServiceDate, SourceTrip>();
     for (const { trip, services } of group) {
