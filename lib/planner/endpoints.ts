@@ -66,7 +66,7 @@ function isLocality({ kind, stopIndexes }: ResolvedLocation): boolean {
   return kind !== 'stop' && stopIndexes.length > 0;
 }
 
-/** A locality's walks start at its central stop, so that a stop on its edge does not put it next door. */
+/** A locality's walks to a bus start at its central stop, so that its outer stops do not widen it further. */
 function listAnchors(timetable: Timetable, location: ResolvedLocation): Anchor[] {
   if (location.stopIndexes.length === 0) {
     return location.isPositionEstimated ? [] : [{ stopIndex: null, position: location }];
@@ -105,16 +105,28 @@ export function hasSharedStop(first: ResolvedLocation, second: ResolvedLocation)
   return first.stopIndexes.some((stopIndex) => second.stopIndexes.includes(stopIndex));
 }
 
+function listOwnStops({ linkByStopIndex }: Endpoint): Anchor[] {
+  return [...linkByStopIndex.values()].filter((link) => link.walkMeters === 0).map((link) => link.anchor);
+}
+
+/**
+ * Finds the shortest walk from one endpoint's anchor to an anchor or a stop of the other. Without it, a bus
+ * could ride out and back to a stop that was within a walk. Two outer stops do not make localities neighbours.
+ */
 export function findDirectWalk(origin: Endpoint, destination: Endpoint): EndpointWalk | null {
-  let shortestWalk: EndpointWalk | null = null;
-  for (const from of origin.anchors) {
-    for (const to of destination.anchors) {
-      const walk = measureWalk(from.position, to.position);
-      if (walk && walk.walkMeters < (shortestWalk?.walkMeters ?? Infinity))
-        shortestWalk = { ...walk, from, to };
+  const walks: EndpointWalk[] = [];
+  function addWalks(fromAnchors: Anchor[], toAnchors: Anchor[]): void {
+    for (const from of fromAnchors) {
+      for (const to of toAnchors) {
+        const walk = measureWalk(from.position, to.position);
+        if (walk) walks.push({ ...walk, from, to });
+      }
     }
   }
-  return shortestWalk;
+  addWalks(origin.anchors, destination.anchors);
+  if (isLocality(destination.location)) addWalks(origin.anchors, listOwnStops(destination));
+  if (isLocality(origin.location)) addWalks(listOwnStops(origin), destination.anchors);
+  return walks.sort((first, second) => first.walkMeters - second.walkMeters)[0] ?? null;
 }
 
 function narrowToCentralStop(timetable: Timetable, location: ResolvedLocation): ResolvedLocation {

@@ -1,5 +1,8 @@
 import { addServiceDays, isWithinValidity, type ServiceDate } from '../timetable/calendar';
-import { getDistanceMeters } from '../timetable/geometry';
+import { CALL_DROP_OFF, CALL_PICKUP } from '../timetable/callTable';
+import type { Stop } from '../timetable/datasetSchema';
+import { getDistanceMeters, type Coordinates } from '../timetable/geometry';
+import { getPatternCallsByStop } from '../timetable/patterns';
 import type { Timetable } from '../timetable/timetable';
 import { buildBusItinerary, buildWalkItinerary } from './buildItinerary';
 import { searchDayPaths } from './dayItineraries';
@@ -84,12 +87,26 @@ function findNextAvailable(
   return null;
 }
 
+/** Prefers the stops that have a call with `callFlag`, because the user is offered a plan with the result. */
+function findNearestServedStop(timetable: Timetable, position: Coordinates, callFlag: number): Stop {
+  const patternCallsByStop = getPatternCallsByStop(timetable);
+  const stopIndexes = [...timetable.stops.keys()];
+  const servedStopIndexes = stopIndexes.filter((stopIndex) =>
+    patternCallsByStop[stopIndex].some(({ pattern, callIndex }) => pattern.flags[callIndex] & callFlag),
+  );
+  const candidates = servedStopIndexes.length > 0 ? servedStopIndexes : stopIndexes;
+  return timetable.stops[findNearestStopIndex(timetable, position, candidates)];
+}
+
 function explainEmptyResult(timetable: Timetable, endpoints: EndpointPair, query: PlanQuery): PlanResult {
   for (const endpoint of ['origin', 'destination'] as const) {
     const { location, linkByStopIndex } = endpoints[endpoint];
     if (linkByStopIndex.size > 0) continue;
-    const nearestStop =
-      timetable.stops[findNearestStopIndex(timetable, location, [...timetable.stops.keys()])];
+    const nearestStop = findNearestServedStop(
+      timetable,
+      location,
+      endpoint === 'origin' ? CALL_PICKUP : CALL_DROP_OFF,
+    );
     const distanceMeters = Math.round(getDistanceMeters(location, nearestStop));
     return { status: 'noStopNearby', itineraries: [], endpoint, nearestStop, distanceMeters };
   }

@@ -102,7 +102,10 @@ export function locatePair(dataset: Dataset, query: Pick<DayQuery, 'origin' | 'd
   const [from, to] = located.map((location) =>
     hasSharedStop && location.centre ? locateStop(dataset, location.stops[0]) : location,
   );
-  const walks = to.walkPositions.flatMap((position) => findWalk(from.walkPositions, position) ?? []);
+  const walks = [
+    ...[...to.walkPositions, ...to.stops].flatMap((position) => findWalk(from.walkPositions, position) ?? []),
+    ...from.stops.flatMap((stop) => findWalk(to.walkPositions, stop) ?? []),
+  ];
   const walk = walks.sort((first, second) => first.meters - second.meters)[0] ?? null;
   const isSamePlace = query.origin.id === query.destination.id || isOverlapping([from, to]);
   return { from, to, walk, hasSharedStop, isSamePlace };

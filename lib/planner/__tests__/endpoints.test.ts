@@ -83,6 +83,31 @@ describe('a town with three stops', () => {
   });
 });
 
+describe('a stop within a walk of a town’s outer stop', () => {
+  const town = createPlaceRef('town');
+  const timetable = buildTimetable({
+    stops: [
+      { id: 'Centre', eastMeters: 0 },
+      { id: 'Edge', eastMeters: 2000 },
+      { id: 'Beach', eastMeters: 2300 },
+    ],
+    places: [{ id: 'town', stopIds: ['Centre', 'Edge'] }],
+    trips: [{ calls: ['Edge 08:00', 'A 08:30'] }, { calls: ['A 09:00', 'Edge 09:30'] }],
+  });
+
+  it('gets a walk to the town instead of a ride out and back', () => {
+    expect(planLegs(timetable, { from: 'Beach', to: town, time: '07:00' })).toEqual([
+      ['walk Beach Edge 07:00-07:06'],
+    ]);
+  });
+
+  it('gets a walk from the town', () => {
+    expect(planLegs(timetable, { from: town, to: 'Beach', time: '07:00' })).toEqual([
+      ['walk Edge Beach 07:00-07:06'],
+    ]);
+  });
+});
+
 it('rides between two villages whose outer stops are within a walk', () => {
   const timetable = buildTimetable({
     stops: [0, 1500, 1800, 3300].map((eastMeters, index) => ({ id: 'ABCD'[index], eastMeters })),
@@ -127,12 +152,17 @@ describe('a sight that lists no stop', () => {
   });
 
   it('names the nearest stop when none is within a walk', () => {
-    expect(planTrip(timetable, createQuery({ from: createPlaceRef('far'), to: 'A' }))).toMatchObject({
+    expect(planTrip(timetable, createQuery({ from: 'A', to: createPlaceRef('far') }))).toMatchObject({
       status: 'noStopNearby',
-      endpoint: 'origin',
+      endpoint: 'destination',
       nearestStop: { id: 'B' },
       distanceMeters: 2000,
     });
+  });
+
+  it('passes over a nearer stop where no bus can be boarded', () => {
+    const result = planTrip(timetable, createQuery({ from: createPlaceRef('far'), to: 'B' }));
+    expect(result).toMatchObject({ endpoint: 'origin', nearestStop: { id: 'A' } });
   });
 
   it('gets no walk when its position is estimated', () => {
