@@ -28,8 +28,13 @@ export function registerDatasetControls(server: FastifyInstance, datasetDirector
     return selectedScenario;
   });
 
+  // A browser sends a preflight request for the app's Cache-Control header. Phones send none.
+  server.options('/datasets/*', async (_request, reply) =>
+    reply.code(204).header('access-control-allow-headers', 'cache-control').send(),
+  );
+
   server.addHook('onRequest', async (request, reply) => {
-    if (!request.url.startsWith('/datasets/')) return;
+    if (request.method === 'OPTIONS' || !request.url.startsWith('/datasets/')) return;
     const header = request.headers[SCENARIO_HEADER];
     const scenario = scenarioSchema.safeParse(header ? parseQueryString(String(header)) : selectedScenario);
     if (!scenario.success) return reply.code(400).send({ error: z.prettifyError(scenario.error) });

@@ -11,7 +11,7 @@ interface RequestOptions {
   responseType: 'json' | 'arraybuffer';
   maxByteLength: number;
   overflowCode: 'invalidManifest' | 'corrupt';
-  onProgress?(receivedByteLength: number): void;
+  onProgress?(fraction: number): void;
 }
 
 function toRequestError(url: string, error: unknown): DatasetError {
@@ -41,9 +41,12 @@ async function requestBody<Body>(url: string, options: RequestOptions): Promise<
   try {
     const response = await axios.get<Body>(url, {
       responseType: options.responseType,
+      // Both platforms keep an HTTP cache, which would answer every retry with the same corrupt file.
+      headers: { 'Cache-Control': 'no-cache' },
       signal: controller.signal,
-      onDownloadProgress: ({ loaded }) => {
-        if (loaded <= options.maxByteLength) return options.onProgress?.(loaded);
+      // For a gzip response, Android counts compressed bytes and reports their total; iOS reports no total.
+      onDownloadProgress: ({ loaded, total = options.maxByteLength }) => {
+        if (loaded <= options.maxByteLength) return options.onProgress?.(loaded / total);
         const message = `GET ${url} exceeded ${options.maxByteLength} bytes`;
         abortRequest(new DatasetError(options.overflowCode, message));
       },
@@ -67,7 +70,7 @@ export async function requestManifest(serverUrl: string): Promise<Manifest> {
   return manifest.data;
 }
 
-/** `onProgress` receives the fraction of `entry.byteLength` that has arrived. */
+/** `onProgress` receives the fraction of the response that has arrived. */
 export async function requestDatasetFile(
   serverUrl: string,
   entry: ManifestEntry,
@@ -77,7 +80,7 @@ export async function requestDatasetFile(
     responseType: 'arraybuffer',
     maxByteLength: entry.byteLength,
     overflowCode: 'corrupt',
-    onProgress: (receivedByteLength) => onProgress(receivedByteLength / entry.byteLength),
+    onProgress,
   });
   return new Uint8Array(body);
 }

@@ -109,3 +109,13 @@ describe('the dataset controls', () => {
     },
   );
 });
+
+it("allows the app's Cache-Control header in a preflight request, under any scenario", async () => {
+  await selectScenario('name=serverError');
+  const response = await server.inject({ method: 'OPTIONS', url: '/datasets/pico/v1.json' });
+  expect(response.statusCode).toBe(204);
+  expect(response.headers).toMatchObject({
+    'access-control-allow-origin': '*',
+    'access-control-allow-headers': 'cache-control',
+  });
+});
