@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import DateTimePickerModal from 'react-native-modal-datetime-picker';
 
@@ -22,7 +23,15 @@ export function DeviceDateTimePicker(props: DateTimePickerProps) {
   const { t, i18n } = useTranslation();
   const { colors, isDark } = useTheme();
 
+  // A new `date` resets the selection in Android's open dialog, and a default of "now" changes every minute.
+  const [initialValue] = useState(() =>
+    props.mode === 'time'
+      ? toLocalTime(props.minutes)
+      : toNoonDate(clampToValidity(props.date, props.validity)),
+  );
+
   const sharedProps = {
+    date: initialValue,
     isVisible: true,
     onCancel: props.onCancel,
     // iOS takes the hour cycle and the first weekday from the locale; "en" alone means AM/PM and Sunday.
@@ -42,20 +51,18 @@ export function DeviceDateTimePicker(props: DateTimePickerProps) {
         {...sharedProps}
         mode="time"
         is24Hour
-        date={toLocalTime(props.minutes)}
         onConfirm={(localTime) => props.onConfirm(localTime.getHours() * 60 + localTime.getMinutes())}
       />
     );
   }
 
-  const { date, validity } = props;
+  const { validity } = props;
   return (
     <DateTimePickerModal
       {...sharedProps}
       mode="date"
       // Android has no inline style and shows its calendar dialog.
       display="inline"
-      date={toNoonDate(clampToValidity(date, validity))}
       minimumDate={toNoonDate(validity.validFrom)}
       maximumDate={toNoonDate(validity.validTo)}
       onConfirm={(localDate) => props.onConfirm(clampToValidity(toServiceDate(localDate), validity))}

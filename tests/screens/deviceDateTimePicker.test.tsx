@@ -22,11 +22,10 @@ interface NativePicker {
 }
 
 function renderPicker(props: DateTimePickerProps, language: Language = 'en'): void {
-  render(
-    <I18nextProvider i18n={createI18n(language)}>
-      <DeviceDateTimePicker {...props} />
-    </I18nextProvider>,
-  );
+  const i18n = createI18n(language);
+  render(<DeviceDateTimePicker {...props} />, {
+    wrapper: ({ children }) => <I18nextProvider i18n={i18n}>{children}</I18nextProvider>,
+  });
 }
 
 function getAndroidOpenMock(mode: DateTimePickerProps['mode']) {
@@ -126,4 +125,15 @@ it("labels its buttons in the app's language", () => {
   renderPicker({ mode: 'time', minutes: 0, onConfirm: jest.fn(), onCancel: jest.fn() }, 'de');
   if (Platform.OS === 'ios') expect(screen.getByRole('button', { name: 'Abbrechen' })).toBeOnTheScreen();
   else expect(getAndroidOpenMock('time').mock.lastCall[0].dialogButtons.negative.label).toBe('Abbrechen');
+});
+
+it('keeps its value when the given time changes while it is open', () => {
+  const props = { mode: 'time', minutes: 9 * 60, onConfirm: jest.fn(), onCancel: jest.fn() } as const;
+  const { value } = openPicker(props);
+  screen.rerender(<DeviceDateTimePicker {...props} minutes={9 * 60 + 1} />);
+  const nativeValue =
+    Platform.OS === 'ios'
+      ? screen.root.findByType('RNDateTimePicker').props.date
+      : getAndroidOpenMock('time').mock.lastCall[0].value;
+  expect(nativeValue).toBe(value);
 });
