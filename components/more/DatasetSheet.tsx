@@ -6,7 +6,7 @@ import { useIslandDownload } from '../../lib/datasets';
 import type { InstalledDataset } from '../../lib/datasets/datasetFiles';
 import { useFormatters } from '../../lib/i18n/useFormatters';
 import { spacing, useIsTextCramped } from '../../lib/theme';
-import { AppText, BottomSheet, Button, Divider, SampleNotice, useShowToast } from '../ui';
+import { AlertText, AppText, BottomSheet, Button, Divider, SampleNotice, useShowToast } from '../ui';
 
 function DetailRow({ name, value, note }: { name: string; value: string; note?: string }) {
   const isTextCramped = useIsTextCramped();
@@ -84,9 +84,7 @@ export function DatasetSheet({ islandName, dataset, onClose }: DatasetSheetProps
     >
       {isConfirming ? (
         <>
-          <AppText role="alert" color="onSurfaceMuted">
-            {t('more.removal.message')}
-          </AppText>
+          <AlertText color="onSurfaceMuted">{t('more.removal.message')}</AlertText>
           <Button variant="danger" label={t('more.removal.confirm')} onPress={confirmRemoval} />
           <Button variant="inset" label={t('common.cancel')} onPress={() => setIsConfirming(false)} />
         </>

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { countLabelCharacters, findLabelProblem, MAX_LABEL_LENGTH } from '../../lib/saved-items/label';
-import { AppText, BottomSheet, Button, TextField } from '../ui';
+import { AlertText, AppText, BottomSheet, Button, TextField } from '../ui';
 
 interface RenameSheetProps {
   label: string;
@@ -61,9 +61,7 @@ export function RenameSheet({ label, onRename, onDelete, onClose }: RenameSheetP
       />
       {isConfirmingDiscard ? (
         <>
-          <AppText role="alert" variant="bodyStrong">
-            {t('saved.rename.discardQuestion')}
-          </AppText>
+          <AlertText variant="bodyStrong">{t('saved.rename.discardQuestion')}</AlertText>
           <Button label={t('saved.rename.keepEditing')} onPress={() => setIsConfirmingDiscard(false)} />
           <Button variant="inset" label={t('saved.rename.discard')} onPress={onClose} />
         </>

@@ -51,6 +51,7 @@ export function SavedItemRow({
               <AppText
                 variant={labelVariant}
                 role="none"
+                accessible={false}
                 onPress={isSwiping ? undefined : onEdit}
                 style={styles.label}
               >

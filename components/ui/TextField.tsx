@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 
 import { fontFamilies, radii, spacing, textVariants, useTheme } from '../../lib/theme';
-import { AppText } from './AppText';
+import { AlertText } from './AlertText';
 import { Icon, type IconName } from './Icon';
 import { IconButton } from './IconButton';
 
@@ -57,9 +57,9 @@ export function TextField({ label, icon, errorMessage, isInset, ...inputProps }:
         )}
       </View>
       {errorMessage !== undefined && (
-        <AppText role="alert" variant="small" color="danger">
+        <AlertText variant="small" color="danger">
           {errorMessage}
-        </AppText>
+        </AlertText>
       )}
     </View>
   );

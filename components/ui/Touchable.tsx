@@ -1,7 +1,17 @@
 import type { ReactNode } from 'react';
-import { Pressable, StyleSheet, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
+import {
+  Platform,
+  Pressable,
+  StyleSheet,
+  type PressableProps,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
 
 import { MIN_TOUCH_TARGET } from '../../lib/theme';
+
+/** iOS maps `tab` to no trait, so VoiceOver would read a tab as plain text. */
+export const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
 
 export interface TouchableProps extends Omit<PressableProps, 'style' | 'children'> {
   /** What a screen reader says for the whole control. */
@@ -14,7 +24,7 @@ export interface TouchableProps extends Omit<PressableProps, 'style' | 'children
 export function Touchable({ label, role = 'button', style, ...pressableProps }: TouchableProps) {
   return (
     <Pressable
-      role={role}
+      role={role === 'tab' ? TAB_ROLE : role}
       aria-label={label}
       style={({ pressed }) => [styles.target, style, pressed && styles.pressed]}
       {...pressableProps}

@@ -1,3 +1,4 @@
+export { AlertText } from './AlertText';
 export { AppText } from './AppText';
 export { Badge } from './Badge';
 export { BottomSheet, SheetHandle } from './BottomSheet';
@@ -11,6 +12,7 @@ export { Icon, type IconName } from './Icon';
 export { IconButton } from './IconButton';
 export { IconCircle } from './IconCircle';
 export { IslandSilhouette } from './IslandSilhouette';
+export { KeyboardFrame } from './KeyboardFrame';
 export { ListRow } from './ListRow';
 export { ListSkeleton, SkeletonBar } from './ListSkeleton';
 export { NotFoundScreen } from './NotFoundScreen';

@@ -3,6 +3,7 @@ import { Share } from 'react-native';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
+import { TAB_ROLE } from '../../components/ui/Touchable';
 import { FakeStore } from '../../dev/billing/fakeStore';
 import type { TileSource } from '../../lib/map/tileSource';
 import { advanceTimers, getPublishedDataset, renderApp } from '../harness';
@@ -69,7 +70,7 @@ describe('the pass', () => {
 
     await app.reinstall();
     await pressButton(/^Pico/);
-    await screen.findByRole('tab', { name: 'More' });
+    await screen.findByRole(TAB_ROLE, { name: 'More' });
     await app.restart(ISLAND_MAP_URL);
     expect(await screen.findByText('Unlock full map')).toBeOnTheScreen();
     await pressButton('Restore purchase');

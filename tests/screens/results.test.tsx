@@ -1,6 +1,7 @@
 import { fireEvent, screen } from 'expo-router/testing-library';
 import { Share } from 'react-native';
 
+import { TAB_ROLE } from '../../components/ui/Touchable';
 import { fontFamilies } from '../../lib/theme';
 import { buildDataset } from '../builders/datasetBuilder';
 import { advanceTimers, renderApp } from '../harness';
@@ -100,7 +101,7 @@ describe('Results', () => {
   it('shows the whole of a day tapped in the week strip', async () => {
     await renderApp({ url: createResultsUrl() });
 
-    fireEvent.press(screen.getByRole('tab', { name: 'Sunday 17 January, 1 bus' }));
+    fireEvent.press(screen.getByRole(TAB_ROLE, { name: 'Sunday 17 January, 1 bus' }));
     await advanceTimers(50);
 
     expect(getItineraryLabels()).toEqual([expect.stringContaining('Leaves 9:15')]);
@@ -109,7 +110,7 @@ describe('Results', () => {
   it('ends the week strip at validTo and names its holiday', async () => {
     await renderApp({ url: createResultsUrl({ date: '2027-06-09' }) });
 
-    expect(screen.getAllByRole('tab', { name: /June/ })).toHaveLength(3);
+    expect(screen.getAllByRole(TAB_ROLE, { name: /June/ })).toHaveLength(3);
     expect(screen.getByText(/^Thu 10 Jun is a holiday: /)).toBeOnTheScreen();
   });
 

@@ -1,5 +1,6 @@
 import { fireEvent, screen } from 'expo-router/testing-library';
 
+import { TAB_ROLE } from '../../components/ui/Touchable';
 import { buildLargeGridDataset, buildTwoPeriodDataset } from '../builders/gridDatasetBuilder';
 import { renderApp } from '../harness';
 
@@ -12,7 +13,7 @@ function pressButton(name: string | RegExp): void {
 }
 
 function selectTab(name: string): void {
-  fireEvent.press(screen.getByRole('tab', { name }));
+  fireEvent.press(screen.getByRole(TAB_ROLE, { name }));
 }
 
 describe('Routes', () => {
@@ -23,7 +24,7 @@ describe('Routes', () => {
     pressButton(/^Route 2, .*Every day$/);
 
     expect(await screen.findByText('Towards Ribeirinha')).toBeOnTheScreen();
-    expect(screen.getByRole('tab', { name: 'Routes' })).toBeSelected();
+    expect(screen.getByRole(TAB_ROLE, { name: 'Routes' })).toBeSelected();
   });
 
   it('filters by a stop that the route name does not mention', async () => {
@@ -110,7 +111,7 @@ describe('Route detail', () => {
 
   it('opens on the Sunday tab on a holiday, and names the holiday', async () => {
     await renderApp({ url: PICO_ROUTE_URL, now: '2027-05-17T08:00:00Z' });
-    expect(screen.getByRole('tab', { name: 'Sunday' })).toBeSelected();
+    expect(screen.getByRole(TAB_ROLE, { name: 'Sunday' })).toBeSelected();
     expect(screen.getByText(/Dia dos Açores/)).toBeOnTheScreen();
   });
 

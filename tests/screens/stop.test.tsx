@@ -1,5 +1,6 @@
 import { fireEvent, screen } from 'expo-router/testing-library';
 
+import { TAB_ROLE } from '../../components/ui/Touchable';
 import { buildDataset, type DatasetOptions } from '../builders/datasetBuilder';
 import { pickDate, renderApp, type RenderAppOptions } from '../harness';
 
@@ -68,7 +69,7 @@ describe('Stop detail', () => {
       services: [{ id: 'sunday', exceptions: [{ date: '2027-01-17', added: false, label: 'Festa' }] }],
     });
 
-    fireEvent.press(screen.getByRole('tab', { name: 'Sunday' }));
+    fireEvent.press(screen.getByRole(TAB_ROLE, { name: 'Sunday' }));
 
     expect(screen.getByRole('heading', { name: 'Sunday 24 January' })).toBeOnTheScreen();
     expect(screen.getByText('~11:10')).toBeOnTheScreen();
@@ -77,7 +78,7 @@ describe('Stop detail', () => {
   it('says so when the window has no later date of a day type', async () => {
     await renderStop({ island: { validTo: '2027-01-15' } });
 
-    fireEvent.press(screen.getByRole('tab', { name: 'Sunday' }));
+    fireEvent.press(screen.getByRole(TAB_ROLE, { name: 'Sunday' }));
 
     expect(screen.getByText('This timetable has no later date of that kind')).toBeOnTheScreen();
   });
