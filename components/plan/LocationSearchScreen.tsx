@@ -13,6 +13,7 @@ import {
   AppText,
   EmptyState,
   IconButton,
+  KeyboardFrame,
   ListSkeleton,
   Notice,
   ScreenScrollView,
@@ -103,9 +104,11 @@ export function LocationSearchScreen({ target }: { target: SearchTarget }) {
           onChangeText={setText}
         />
       </View>
-      <ScreenScrollView automaticallyAdjustKeyboardInsets keyboardDismissMode="on-drag">
-        <SearchResults text={deferredText} onSelect={selectLocation} />
-      </ScreenScrollView>
+      <KeyboardFrame>
+        <ScreenScrollView automaticallyAdjustKeyboardInsets keyboardDismissMode="on-drag">
+          <SearchResults text={deferredText} onSelect={selectLocation} />
+        </ScreenScrollView>
+      </KeyboardFrame>
     </SafeAreaView>
   );
 }

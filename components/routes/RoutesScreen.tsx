@@ -16,6 +16,7 @@ import {
   Button,
   EmptyState,
   IconButton,
+  KeyboardFrame,
   RowGroupItem,
   SampleNotice,
   Screen,
@@ -69,29 +70,31 @@ function RouteList({ timetable }: { timetable: Timetable }) {
 
   return (
     <Screen>
-      <FlatList
-        data={matches}
-        keyExtractor={({ summary }) => summary.route.id}
-        renderItem={({ item, index }) => (
-          <RowGroupItem index={index} rowCount={matches.length}>
-            <RouteRow match={item} formatters={formatters} />
-          </RowGroupItem>
-        )}
-        ListHeaderComponent={header}
-        ListEmptyComponent={
-          <EmptyState
-            icon="search"
-            title={t('routes.noMatch.title')}
-            message={t('routes.noMatch.message', { island: island.name })}
-          >
-            <Button variant="secondary" label={t('routes.noMatch.action')} onPress={() => setText('')} />
-          </EmptyState>
-        }
-        contentContainerStyle={useScreenContentStyle()}
-        automaticallyAdjustKeyboardInsets
-        keyboardDismissMode="on-drag"
-        keyboardShouldPersistTaps="handled"
-      />
+      <KeyboardFrame>
+        <FlatList
+          data={matches}
+          keyExtractor={({ summary }) => summary.route.id}
+          renderItem={({ item, index }) => (
+            <RowGroupItem index={index} rowCount={matches.length}>
+              <RouteRow match={item} formatters={formatters} />
+            </RowGroupItem>
+          )}
+          ListHeaderComponent={header}
+          ListEmptyComponent={
+            <EmptyState
+              icon="search"
+              title={t('routes.noMatch.title')}
+              message={t('routes.noMatch.message', { island: island.name })}
+            >
+              <Button variant="secondary" label={t('routes.noMatch.action')} onPress={() => setText('')} />
+            </EmptyState>
+          }
+          contentContainerStyle={useScreenContentStyle()}
+          automaticallyAdjustKeyboardInsets
+          keyboardDismissMode="on-drag"
+          keyboardShouldPersistTaps="handled"
+        />
+      </KeyboardFrame>
     </Screen>
   );
 }

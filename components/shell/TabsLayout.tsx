@@ -25,7 +25,7 @@ function TabBar({ state, navigation, insets }: BottomTabBarProps) {
         {
           backgroundColor: colors.surface,
           borderColor: colors.border,
-          paddingBottom: Math.max(insets.bottom - spacing.sm, spacing.xs),
+          paddingBottom: Math.max(insets.bottom, spacing.xs),
         },
       ]}
     >
