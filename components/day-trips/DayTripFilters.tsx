@@ -39,7 +39,7 @@ export function DayTripFilters({
       />
       <View style={styles.fields}>
         <DateField isInset date={date} validity={validity} onChange={onChangeDate} style={styles.field} />
-        <View style={[styles.field, styles.backBy]}>
+        <View style={[styles.field, styles.backBy, backByMinutes !== null && styles.fullRow]}>
           <TimeField
             isInset
             minutes={backByMinutes ?? PICKER_START_MINUTES}
@@ -69,5 +69,7 @@ const styles = StyleSheet.create({
   card: { gap: spacing.xs, paddingTop: spacing.sm },
   fields: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   field: { flexGrow: 1, flexShrink: 1 },
-  backBy: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  // Without a `flexBasis`, Yoga measures a row with a growing child at the full width, so it would always wrap.
+  backBy: { flexBasis: 140, flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  fullRow: { flexBasis: '100%' },
 });
