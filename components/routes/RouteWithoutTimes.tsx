@@ -1,8 +1,8 @@
-import { useRouter } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { useFormatters } from '../../lib/i18n/useFormatters';
+import { useOpenTab } from '../../lib/navigation/useOpenTab';
 import { spacing } from '../../lib/theme';
 import { isWithinValidity } from '../../lib/timetable/calendar';
 import type { Island, Stop } from '../../lib/timetable/datasetSchema';
@@ -22,12 +22,12 @@ interface RouteWithoutTimesProps {
 function ValidityAction({ island, state }: Pick<RouteWithoutTimesProps, 'island' | 'state'>) {
   const { t } = useTranslation();
   const { formatDate } = useFormatters();
-  const router = useRouter();
+  const openTab = useOpenTab();
   if (isWithinValidity(state.today, island)) {
     return <Button label={t('stop.showToday')} onPress={() => state.selectDate(null)} />;
   }
   if (state.today > island.validTo) {
-    return <Button label={t('stop.checkForUpdates')} onPress={() => router.navigate('/more')} />;
+    return <Button label={t('stop.checkForUpdates')} onPress={() => openTab('/more')} />;
   }
   return (
     <Button

@@ -1,6 +1,4 @@
-import type { ErrorBoundaryProps } from 'expo-router';
-import * as SplashScreen from 'expo-splash-screen';
-import { useEffect } from 'react';
+import { useNavigationContainerRef } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
 import { LocalizationProvider } from '../../lib/i18n/LocalizationProvider';
@@ -24,13 +22,19 @@ function RecoveryMessage({ onRestart }: { onRestart(): void }) {
 }
 
 /** Replaces the whole app after a render error, so it cannot use the stored settings. */
-export function RecoveryScreen({ retry }: ErrorBoundaryProps) {
-  useEffect(() => {
-    SplashScreen.hide();
-  }, []);
+export function RecoveryScreen() {
+  const navigationRef = useNavigationContainerRef();
+
+  // The boundary's own `retry` would reopen a deep link's screen. A new root route has no nested state, so
+  // the root layout mounts again, with its boundary and stores, on Plan.
+  function restartApp() {
+    const [rootRoute] = navigationRef.getRootState().routes;
+    navigationRef.resetRoot({ routes: [{ name: rootRoute.name }] });
+  }
+
   return (
     <LocalizationProvider preferredLanguage={null}>
-      <RecoveryMessage onRestart={() => void retry()} />
+      <RecoveryMessage onRestart={restartApp} />
     </LocalizationProvider>
   );
 }
