@@ -1,5 +1,1 @@
-import { AboutScreen } from '../components/more/AboutScreen';
-
-export default function AboutRoute() {
-  return <AboutScreen />;
-}
+export { AboutScreen as default } from '../components/more/AboutScreen';

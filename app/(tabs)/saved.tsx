@@ -1,5 +1,1 @@
-import { SavedScreen } from '../../components/saved/SavedScreen';
-
-export default function SavedRoute() {
-  return <SavedScreen />;
-}
+export { SavedScreen as default } from '../../components/saved/SavedScreen';

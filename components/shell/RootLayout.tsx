@@ -11,8 +11,8 @@ import { LocalizationProvider } from '../../lib/i18n/LocalizationProvider';
 import { PlanFormProvider } from '../../lib/plan-form/PlanFormProvider';
 import { useSettings } from '../../lib/settings/useSettings';
 import { useTheme } from '../../lib/theme';
-import { SettingsErrorToast } from '../more/SettingsErrorToast';
 import { ToastProvider } from '../ui';
+import { SettingsErrorToast } from './SettingsErrorToast';
 import { useAppFonts } from './useAppFonts';
 
 function RootStack() {

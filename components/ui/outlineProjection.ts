@@ -1,6 +1,6 @@
 import { RADIANS_PER_DEGREE, type Coordinates } from '../../lib/timetable/geometry';
 
-export type Projection = (coordinates: Coordinates) => { x: number; y: number };
+type Projection = (coordinates: Coordinates) => { x: number; y: number };
 
 interface Frame {
   width: number;

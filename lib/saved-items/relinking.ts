@@ -74,6 +74,7 @@ export function isSavedPlaceAt(timetable: Timetable, place: SavedPlace, location
   const { stopIndexes } = getStopGroup(timetable, timetable.stopIndexById.get(linked.id)!);
   return stopIndexes.some((stopIndex) => timetable.stops[stopIndex].id === location.id);
 }
+
 /**
  * Gives each stop of `snapshot` its id in `timetable`, or null when it has none, so that a stale id never
  * opens another village's stop.
