@@ -4,6 +4,7 @@ import { planTrip } from '../lib/planner';
 import type { Timetable } from '../lib/timetable/timetable';
 import { formatPlanResult } from './plan/planReport';
 import { parsePlanRequest, readQueryLines, readTimetable } from './plan/planInput';
+import { hasErrorCode } from './systemError';
 
 const USAGE = `Usage: npm run plan -- --dataset-path <file> --from <a> --to <b> --date <YYYY-MM-DD> --time <HH:MM> [--arrive-by] [--json]
        npm run plan -- --dataset-path <file> --queries-path <file.jsonl>
@@ -85,6 +86,12 @@ async function runCommand(): Promise<number> {
   console.log(options.isJson ? JSON.stringify(result) : formatPlanResult(timetable, query, result));
   return 0;
 }
+
+// A reader such as `head` can close the pipe before the last line.
+process.stdout.on('error', (error) => {
+  if (hasErrorCode(error, 'EPIPE')) process.exit();
+  throw error;
+});
 
 runCommand().then(
   (exitCode) => {

@@ -159,9 +159,11 @@ function listRides(runs: Run[], boarding: Boarding, alightingCallIndex: number):
 
 /**
  * Paths that ride the same `runs` are duplicates. Returns the one to keep: the earliest arrival, then the least
- * walking, then the latest departure. Returns null when `runs` do not connect the endpoints.
+ * walking, then the latest departure. Returns null when `runs` do not connect the endpoints, hold one run twice,
+ * or only lead back to the stop where they started.
  */
 export function selectPath(context: PathContext, runs: Run[]): Path | null {
+  if (runs.some((run, index) => runs.indexOf(run) !== index)) return null;
   let boardings = boardFirstRun(context, runs[0]);
   for (let index = 1; index < runs.length; index++) {
     boardings = boardNextRun(context, runs[index - 1], boardings, runs[index]);
@@ -186,5 +188,5 @@ export function selectPath(context: PathContext, runs: Run[]): Path | null {
     const rides = listRides(runs, boarding, callIndex);
     best = { originLink, rides, destinationLink: link, departureMinutes, arrivalMinutes, walkMeters };
   }
-  return best;
+  return best?.originLink.stopIndex === best?.destinationLink.stopIndex ? null : best;
 }

@@ -9,7 +9,7 @@ import { validateDataset } from '../../lib/timetable/datasetValidation';
 import type { LocationRef } from '../../lib/timetable/locationRef';
 import { createTimetable, type Timetable } from '../../lib/timetable/timetable';
 
-const requestSchema = z.object({
+const requestSchema = z.strictObject({
   from: z.string().min(1),
   to: z.string().min(1),
   date: serviceDateSchema,

@@ -17,7 +17,7 @@ export interface Summary {
 }
 
 /** `busIndexes` tells a night trip from the same trip a day later. */
-type Way = Omit<Summary, 'tripIds'> & { busIndexes: number[] };
+type Way = Omit<Summary, 'tripIds'> & { busIndexes: number[]; lastStop: Stop; firstStop: Stop };
 
 interface Call {
   stop: Stop;
@@ -151,6 +151,8 @@ function forEachWay(buses: Bus[], from: Location, to: Location, visit: (way: Way
     }),
   );
 
+  let firstStop: Stop;
+
   function rideBus(
     busIndexes: number[],
     boardingIndex: number,
@@ -162,10 +164,18 @@ function forEachWay(buses: Bus[], from: Location, to: Location, visit: (way: Way
       const walk = lastWalks[busIndex][boardingIndex][index];
       if (walk) {
         const arrivalMinutes = call.arrivalMinutes + walk.minutes;
-        visit({ busIndexes, departureMinutes, arrivalMinutes, walkMeters: walkMeters + walk.meters });
+        visit({
+          busIndexes,
+          firstStop,
+          lastStop: call.stop,
+          departureMinutes,
+          arrivalMinutes,
+          walkMeters: walkMeters + walk.meters,
+        });
       }
       if (index <= boardingIndex || !call.dropOffAllowed || busIndexes.length === 3) return;
       for (const next of connections[busIndex][index]) {
+        if (busIndexes.includes(next.busIndex)) continue;
         rideBus(
           busIndexes.concat(next.busIndex),
           next.callIndex,
@@ -180,6 +190,7 @@ function forEachWay(buses: Bus[], from: Location, to: Location, visit: (way: Way
     calls.forEach((call, index) => {
       const earlierCalls = calls.slice(0, index).filter((other) => other.pickupAllowed);
       const walk = call.pickupAllowed && findEndWalk(from, call, earlierCalls);
+      firstStop = call.stop;
       if (walk) rideBus([busIndex], index, call.departureMinutes - walk.minutes, walk.meters);
     }),
   );
@@ -226,9 +237,12 @@ export function searchExhaustively(dataset: Dataset, query: DayQuery, limits: Li
   });
 
   const ways = [...wayByBuses.values()]
+    .filter((way) => way.firstStop !== way.lastStop)
     .filter((way) => way.arrivalMinutes >= minArrivalMinutes && way.arrivalMinutes <= maxArrivalMinutes)
-    .map(({ busIndexes, ...way }) => ({
-      ...way,
+    .map(({ busIndexes, departureMinutes, arrivalMinutes, walkMeters }) => ({
+      departureMinutes,
+      arrivalMinutes,
+      walkMeters,
       tripIds: busIndexes.map((busIndex) => buses[busIndex].tripId),
     }));
   ways.sort(

@@ -92,6 +92,26 @@ it('never chains two walks', () => {
   expect(planTimes(timetable, { from: 'A', to: 'E' })).toEqual([]);
 });
 
+it('does not ride out and back to join two walks', () => {
+  const timetable = buildTimetable({
+    stops: [
+      { id: 'A', eastMeters: 0 },
+      { id: 'B', eastMeters: 500 },
+      { id: 'C', eastMeters: 1000 },
+    ],
+    trips: [{ calls: ['B 08:00', 'X 08:30'] }, { calls: ['X 09:00', 'B 09:30'] }],
+  });
+  expect(planTimes(timetable, { from: 'A', to: 'C' })).toEqual([]);
+});
+
+it('never transfers to the bus that it is on', () => {
+  const secondVisit = { stopId: 'X', arrival: '08:25', departure: '08:30' };
+  const timetable = buildTimetable({
+    trips: [{ calls: ['A 08:00', 'B 08:10', 'A 08:20', secondVisit, 'B 08:40'] }],
+  });
+  expect(planTimes(timetable, { from: 'A', to: 'B' })).toEqual(['08:00-08:10']);
+});
+
 it('does not depart from the stop where a trip ends', () => {
   const timetable = buildTimetable({ trips: [{ calls: ['A 08:00', 'B 08:10', 'C 08:20'] }] });
   expect(planTimes(timetable, { from: 'C', to: 'A' })).toEqual([]);
