@@ -54,7 +54,8 @@ function listMatchingTerms(terms: readonly string[], token: string, allowTypos: 
   if (!allowTypos || token.length < MIN_TYPO_TOKEN_LENGTH || /\d/.test(token)) {
     return listTermsWithPrefix(terms, token);
   }
-  return terms.filter((term) => isPrefixWithinOneEdit(token, term));
+  // An edit of the first letter matches unrelated words, such as "Botelho" for "hotel".
+  return listTermsWithPrefix(terms, token[0]).filter((term) => isPrefixWithinOneEdit(token, term));
 }
 
 function collectHits(index: TextIndex<TextDocument>, { tokens, allowTypos }: TextQuery): LabelHits {
