@@ -233,7 +233,8 @@ export function searchExhaustively(dataset: Dataset, query: DayQuery, limits: Li
     if (way.departureMinutes < minDepartureMinutes) return;
     const key = way.busIndexes.join();
     const duplicate = wayByBuses.get(key);
-    if (!duplicate || compareDuplicates(way, duplicate) < 0) wayByBuses.set(key, way);
+    // A tie goes to the later boarding, which is a locality's more central stop.
+    if (!duplicate || compareDuplicates(way, duplicate) <= 0) wayByBuses.set(key, way);
   });
 
   const ways = [...wayByBuses.values()]
