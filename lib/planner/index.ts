@@ -8,7 +8,7 @@ export {
 export { findDayTrips, planDayTrip } from './dayTrips';
 export { describeItinerary } from './describeItinerary';
 export { findItinerary } from './findItinerary';
-export { MAX_ITINERARY_COUNT, planTrip } from './planTrip';
+export { explainMissingStop, MAX_ITINERARY_COUNT, planTrip } from './planTrip';
 export { findFallbackItinerary, getTransferRisk } from './transfers';
 export * from './types';
 export { compareItineraries } from './ranking';

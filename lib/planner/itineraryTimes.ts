@@ -1,5 +1,5 @@
-import type { ScheduledTime } from '../timetable/clockTime';
-import type { Itinerary } from './types';
+import { MINUTES_PER_DAY, type ScheduledTime } from '../timetable/clockTime';
+import type { Itinerary, PlanQuery } from './types';
 
 export function getDepartureTime({ departureMinutes, departureTimeSource }: Itinerary): ScheduledTime {
   return { minutes: departureMinutes, timeSource: departureTimeSource };
@@ -15,4 +15,17 @@ export function getDurationMinutes({ departureMinutes, arrivalMinutes }: Itinera
 
 export function hasBusLeg({ legs }: Itinerary): boolean {
   return legs.some((leg) => leg.type === 'bus');
+}
+
+/** Returns the departure of the first bus, which is later than the itinerary's when it starts with a walk. */
+export function getBoardingTime(itinerary: Itinerary): ScheduledTime {
+  const busLeg = itinerary.legs.find((leg) => leg.type === 'bus');
+  return busLeg
+    ? { minutes: busLeg.departureMinutes, timeSource: busLeg.departureTimeSource }
+    : getDepartureTime(itinerary);
+}
+
+/** True when the query's time excludes nothing on its date. */
+export function isWholeDayQuery({ timeMinutes, mode }: PlanQuery): boolean {
+  return timeMinutes === (mode === 'departAfter' ? 0 : MINUTES_PER_DAY - 1);
 }

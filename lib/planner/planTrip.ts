@@ -2,12 +2,19 @@ import { addServiceDays, isWithinValidity, type ServiceDate } from '../timetable
 import { CALL_DROP_OFF, CALL_PICKUP } from '../timetable/callTable';
 import type { Stop } from '../timetable/datasetSchema';
 import { getDistanceMeters, type Coordinates } from '../timetable/geometry';
+import type { LocationRef } from '../timetable/locationRef';
 import { getPatternCallsByStop } from '../timetable/patterns';
 import type { Timetable } from '../timetable/timetable';
 import { buildBusItinerary, buildWalkItinerary } from './buildItinerary';
 import { searchDayPaths } from './dayItineraries';
 import { getDayNetwork, getNetworkKey } from './dayNetworks';
-import { findNearestStopIndex, resolveEndpoints, type EndpointPair } from './endpoints';
+import {
+  createEndpoint,
+  findNearestStopIndex,
+  requireLocation,
+  resolveEndpoints,
+  type EndpointPair,
+} from './endpoints';
 import type { Network } from './network';
 import type { Path } from './pathSelection';
 import { searchPaths } from './rangeSearch';
@@ -98,18 +105,28 @@ function findNearestServedStop(timetable: Timetable, position: Coordinates, call
   return timetable.stops[findNearestStopIndex(timetable, position, candidates)];
 }
 
+/** Returns the `noStopNearby` result for `ref`, or null when it has a stop within a walk. */
+export function explainMissingStop(
+  timetable: Timetable,
+  ref: LocationRef,
+  endpoint: 'origin' | 'destination',
+): Extract<PlanResult, { status: 'noStopNearby' }> | null {
+  const { location, linkByStopIndex } = createEndpoint(timetable, requireLocation(timetable, ref));
+  if (linkByStopIndex.size > 0) return null;
+  const nearestStop = findNearestServedStop(
+    timetable,
+    location,
+    endpoint === 'origin' ? CALL_PICKUP : CALL_DROP_OFF,
+  );
+  const distanceMeters = Math.round(getDistanceMeters(location, nearestStop));
+  return { status: 'noStopNearby', itineraries: [], endpoint, nearestStop, distanceMeters };
+}
+
 function explainEmptyResult(timetable: Timetable, endpoints: EndpointPair, query: PlanQuery): PlanResult {
-  for (const endpoint of ['origin', 'destination'] as const) {
-    const { location, linkByStopIndex } = endpoints[endpoint];
-    if (linkByStopIndex.size > 0) continue;
-    const nearestStop = findNearestServedStop(
-      timetable,
-      location,
-      endpoint === 'origin' ? CALL_PICKUP : CALL_DROP_OFF,
-    );
-    const distanceMeters = Math.round(getDistanceMeters(location, nearestStop));
-    return { status: 'noStopNearby', itineraries: [], endpoint, nearestStop, distanceMeters };
-  }
+  const missingStopResult =
+    explainMissingStop(timetable, query.origin, 'origin') ??
+    explainMissingStop(timetable, query.destination, 'destination');
+  if (missingStopResult) return missingStopResult;
 
   const nextAvailable = findNextAvailable(timetable, endpoints, query.date);
   const [closestPath] =
