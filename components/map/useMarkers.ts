@@ -1,8 +1,8 @@
 import { Inter_600SemiBold } from '@expo-google-fonts/inter/600SemiBold';
 import { Skia, useFont, type SkFont } from '@shopify/react-native-skia';
-import { useMemo } from 'react';
+import { useEffect, useMemo } from 'react';
 import { useWindowDimensions } from 'react-native';
-import { useDerivedValue, type DerivedValue } from 'react-native-reanimated';
+import { useDerivedValue, useSharedValue, type DerivedValue } from 'react-native-reanimated';
 
 import type { Camera, Size } from '../../lib/map/camera';
 import type { MapScene } from '../../lib/map/mapScene';
@@ -58,9 +58,15 @@ export function useMarkers(
     [scene, theme],
   );
   const drawings = useMemo(() => styleMarkers(placedMarkers, fonts), [fonts, placedMarkers, styleMarkers]);
+  // Reanimated searches a worklet's captured objects for shared values, on the UI thread. Captured directly,
+  // `drawings` would have every method of every paint read again after each layout.
+  const sharedDrawings = useSharedValue(drawings);
+  useEffect(() => {
+    sharedDrawings.set(drawings);
+  }, [drawings, sharedDrawings]);
   const recorder = useMemo(() => Skia.PictureRecorder(), []);
   const markerPicture = useDerivedValue(() => {
-    drawMarkers(recorder.beginRecording(), drawings, liveCamera.get(), viewSize);
+    drawMarkers(recorder.beginRecording(), sharedDrawings.get(), liveCamera.get(), viewSize);
     return recorder.finishRecordingAsPicture();
   });
 
