@@ -7,7 +7,16 @@ import { getSavedPercent, isMapComplete } from '../../lib/map/offlineMap';
 import { useOfflineMaps } from '../../lib/map/useOfflineMaps';
 import { useIsOnline } from '../../lib/network/connectivity';
 import { spacing, type ColorToken } from '../../lib/theme';
-import { AppText, Icon, IconButton, IconCircle, ProgressBar, Touchable, type IconName } from '../ui';
+import {
+  AlertText,
+  AppText,
+  Icon,
+  IconButton,
+  IconCircle,
+  ProgressBar,
+  Touchable,
+  type IconName,
+} from '../ui';
 
 /** Viewing the map stores a few tiles, which is not yet a download to resume. */
 const MIN_RESUMABLE_PERCENT = 10;
@@ -90,13 +99,15 @@ export function OfflineMapControl({ island }: { island: { id: string; name: stri
       <IconCircle name={hasFailed ? 'refresh' : 'arrow-down'} tone={hasFailed ? 'danger' : 'primary'} />
       <View style={styles.text}>
         <AppText variant="smallStrong">{title}</AppText>
-        <AppText
-          role={hasFailed ? 'alert' : undefined}
-          variant="caption"
-          color={hasFailed ? 'danger' : 'onSurfaceMuted'}
-        >
-          {subtitle}
-        </AppText>
+        {hasFailed ? (
+          <AlertText variant="caption" color="danger">
+            {subtitle}
+          </AlertText>
+        ) : (
+          <AppText variant="caption" color="onSurfaceMuted">
+            {subtitle}
+          </AppText>
+        )}
       </View>
     </Touchable>
   );

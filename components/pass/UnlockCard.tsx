@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { useIsBillingAvailable } from '../../lib/billing/useIsBillingAvailable';
 import { findIsland } from '../../lib/islands';
-import { radii, spacing, useTheme } from '../../lib/theme';
+import { radii, spacing, useIsTextCramped, useTheme } from '../../lib/theme';
 import { AppText, Button, Card, Icon, IslandSilhouette } from '../ui';
 import { usePassActions } from './usePassActions';
 
@@ -13,8 +13,6 @@ const BENEFITS = [
   { key: 'support', icon: 'heart-outline' },
 ] as const;
 const ILLUSTRATION_SIZE = { width: 84, height: 56 };
-/** Above this font scale the title needs the card's whole width. */
-const MAX_ILLUSTRATED_FONT_SCALE = 1.3;
 
 function Illustration({ islandId }: { islandId: string | null }) {
   const island = islandId === null ? undefined : findIsland(islandId);
@@ -48,7 +46,7 @@ function UnavailableMessage() {
 /** Offers the pass. It names no price: the store's own sheet shows it. `islandId` picks the illustration. */
 export function UnlockCard({ islandId }: { islandId: string | null }) {
   const { t } = useTranslation();
-  const { fontScale } = useWindowDimensions();
+  const isCramped = useIsTextCramped();
   const isBillingAvailable = useIsBillingAvailable();
   const { pendingAction, runAction } = usePassActions();
   return (
@@ -62,7 +60,7 @@ export function UnlockCard({ islandId }: { islandId: string | null }) {
             {t('pass.title')}
           </AppText>
         </View>
-        {fontScale <= MAX_ILLUSTRATED_FONT_SCALE && <Illustration islandId={islandId} />}
+        {!isCramped && <Illustration islandId={islandId} />}
       </View>
       <View style={styles.benefits}>
         {BENEFITS.map(({ key, icon }) => (
