@@ -29,7 +29,7 @@ const HIGHLIGHTED_LINE_WIDTH = 5.5;
 const CASING_WIDTH = 1.25;
 const WALK_DOT_WIDTH = 4.5;
 const WALK_DOT_SPACING = 8.5;
-const RECEDING_OPACITY = 0.35;
+const DIMMED_OPACITY = 0.35;
 
 interface ColoredPath {
   path: SkPath;
@@ -146,7 +146,7 @@ export const MapCanvas = memo(function MapCanvas({
           scale={scale}
         />
         <Picture picture={tilePicture} />
-        <Group opacity={hasHighlight ? RECEDING_OPACITY : 1}>
+        <Group opacity={hasHighlight ? DIMMED_OPACITY : 1}>
           <Strokes
             paths={paths.network}
             width={NETWORK_LINE_WIDTH}

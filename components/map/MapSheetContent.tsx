@@ -15,7 +15,8 @@ import { Button, SampleNotice, SectionLabel } from '../ui';
 import { MapSheet } from './MapSheet';
 import { MapSummary, useMapTitle } from './MapSummary';
 import { OfflineMapControl } from './OfflineMapControl';
-import { ShareCoordinatesButton, StopEntryRow } from './StopEntryRow';
+import { ShareCoordinatesButton } from './ShareCoordinatesButton';
+import { StopEntryRow } from './StopEntryRow';
 
 interface SheetProps {
   timetable: Timetable;

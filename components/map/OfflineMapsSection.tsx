@@ -6,7 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { useIslands } from '../../lib/datasets';
 import { useDependencies } from '../../lib/dependencies/appDependencies';
 import { useFormatters } from '../../lib/i18n/useFormatters';
-import { ISLANDS, type BundledIsland } from '../../lib/islands';
+import { COVERED_ISLAND_IDS, type BundledIsland } from '../../lib/islands';
 import { isMapComplete, type OfflineMapStatus } from '../../lib/map/offlineMap';
 import { useOfflineMaps } from '../../lib/map/useOfflineMaps';
 import { useSettings } from '../../lib/settings/useSettings';
@@ -109,7 +109,7 @@ export function OfflineMapsSection() {
   useFocusEffect(
     useCallback(() => {
       if (!passOwned) return;
-      for (const { id, covered } of ISLANDS) if (covered) void offlineMapStore.refreshStatus(id);
+      for (const islandId of COVERED_ISLAND_IDS) void offlineMapStore.refreshStatus(islandId);
     }, [offlineMapStore, passOwned]),
   );
 

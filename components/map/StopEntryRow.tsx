@@ -1,37 +1,11 @@
 import { useTranslation } from 'react-i18next';
-import { Share, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { useFormatters } from '../../lib/i18n/useFormatters';
 import { formatCoordinates, type StopEntry } from '../../lib/map/mapContent';
-import { spacing, type ColorToken } from '../../lib/theme';
-import type { Coordinates } from '../../lib/timetable/geometry';
-import { AppText, IconButton, RouteBadge, TimeLabel, Touchable, useShowToast } from '../ui';
-
-interface ShareCoordinatesButtonProps {
-  location: Coordinates & { name: string };
-  background: ColorToken | null;
-}
-
-export function ShareCoordinatesButton({ location, background }: ShareCoordinatesButtonProps) {
-  const { t } = useTranslation();
-  const showToast = useShowToast();
-
-  function shareCoordinates() {
-    Share.share({ message: `${location.name}\n${formatCoordinates(location)}` }).catch(() =>
-      showToast({ message: t('map.shareFailed'), isError: true }),
-    );
-  }
-
-  return (
-    <IconButton
-      icon="share-outline"
-      color="onSurfaceMuted"
-      background={background}
-      label={t('map.shareCoordinates', { name: location.name })}
-      onPress={shareCoordinates}
-    />
-  );
-}
+import { spacing } from '../../lib/theme';
+import { AppText, RouteBadge, TimeLabel, Touchable } from '../ui';
+import { ShareCoordinatesButton } from './ShareCoordinatesButton';
 
 interface StopEntryRowProps {
   entry: StopEntry;

@@ -27,19 +27,16 @@ export interface LabelFonts {
 }
 
 /** Concentric discs and a label, at a map position. Offsets and radii are in screen points. */
-export interface MarkerDrawing extends Point {
+interface MarkerDrawing extends Point {
   /** Largest first. */
   discs: { radius: number; paint: SkPaint }[];
   label: { text: string; offset: Point; font: SkFont; paint: SkPaint; haloPaint: SkPaint } | null;
 }
 
 /** Resolves the colours and sizes of `placedMarkers`, so that a frame only has to position them. */
-export type MarkerStyler = (
-  placedMarkers: readonly PlacedMarker[],
-  fonts: LabelFonts | null,
-) => MarkerDrawing[];
+type MarkerStyler = (placedMarkers: readonly PlacedMarker[], fonts: LabelFonts | null) => MarkerDrawing[];
 
-/** With `hasHighlight`, the markers of the rest of the network recede. */
+/** With `hasHighlight`, the markers of the rest of the network are dimmed. */
 export function createMarkerStyler(theme: Theme, hasHighlight: boolean): MarkerStyler {
   const { colors } = theme;
   const paintByColor = new Map<string, SkPaint>();
@@ -88,12 +85,12 @@ export function createMarkerStyler(theme: Theme, hasHighlight: boolean): MarkerS
     fonts: LabelFonts,
   ): MarkerDrawing['label'] {
     if (!labelBox) return null;
-    const isReceding = hasHighlight && marker.kind === 'network' && !isProminent;
+    const isDimmed = hasHighlight && marker.kind === 'network' && !isProminent;
     return {
       text: labelText,
       offset: { x: labelBox.left, y: labelBox.top + (labelBox.bottom - labelBox.top) * BASELINE_FRACTION },
       font: isProminent ? fonts.prominent : fonts.regular,
-      paint: getPaint(isReceding ? colors.onSurfaceMuted : colors.onSurface),
+      paint: getPaint(isDimmed ? colors.onSurfaceMuted : colors.onSurface),
       haloPaint,
     };
   }

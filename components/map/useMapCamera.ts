@@ -62,10 +62,10 @@ export function useMapCamera({ initialCamera, contentBox, viewSize }: MapCameraO
       return resolveCamera(transition.get(), progress.get(), contentBox, viewSize);
     };
 
-    const holdCamera = (heldCamera: Camera) => {
+    const setCamera = (nextCamera: Camera) => {
       'worklet';
       cancelAnimation(progress);
-      transition.set({ from: heldCamera, to: null });
+      transition.set({ from: nextCamera, to: null });
     };
 
     const animateCamera = (targetCamera: Camera, isFittedTarget: boolean) => {
@@ -105,14 +105,14 @@ export function useMapCamera({ initialCamera, contentBox, viewSize }: MapCameraO
     function createGesture(onTap: (screenPoint: Point, tapCamera: Camera) => void) {
       const pan = Gesture.Pan()
         .averageTouches(true)
-        .onBegin(() => holdCamera(getCamera()))
+        .onBegin(() => setCamera(getCamera()))
         .onStart(() => isFitted.set(false))
-        .onChange(({ changeX, changeY }) => holdCamera(panCamera(getCamera(), { x: changeX, y: changeY })))
+        .onChange(({ changeX, changeY }) => setCamera(panCamera(getCamera(), { x: changeX, y: changeY })))
         .onEnd(({ velocityX, velocityY }) => startMomentum({ x: velocityX, y: velocityY }));
       const pinch = Gesture.Pinch()
         .onStart(() => isFitted.set(false))
         .onChange(({ focalX, focalY, scaleChange }) =>
-          holdCamera(zoomAboutPoint(getCamera(), { x: focalX, y: focalY }, Math.log2(scaleChange), viewSize)),
+          setCamera(zoomAboutPoint(getCamera(), { x: focalX, y: focalY }, Math.log2(scaleChange), viewSize)),
         );
       const doubleTap = Gesture.Tap()
         .numberOfTaps(2)

@@ -20,22 +20,22 @@ async function callStore(method: string): Promise<unknown> {
   return response.json().result;
 }
 
-test('a restore finds the entitlement of an earlier purchase', async () => {
+it('a restore finds the entitlement of an earlier purchase', async () => {
   expect(await callStore('restore')).toBe('notOwned');
   await callStore('purchase');
   expect(await callStore('restore')).toBe('owned');
 });
 
-test('a developer can set the outcome', async () => {
+it('a developer can set the outcome', async () => {
   await server.inject({ method: 'PUT', url: '/store?outcome=unavailable' });
   expect([await callStore('isAvailable'), await callStore('purchase')]).toEqual([false, 'unavailable']);
 });
 
-test('an unknown outcome is refused', async () => {
+it('an unknown outcome is refused', async () => {
   expect((await server.inject({ method: 'PUT', url: '/store?outcome=free' })).statusCode).toBe(400);
 });
 
-test('a tile is a PNG image', async () => {
+it('a tile is a PNG image', async () => {
   const response = await server.inject('/tiles/10/431/393.png');
   expect(response.headers['content-type']).toBe('image/png');
   expect(response.rawPayload.toString('latin1', 1, 4)).toBe('PNG');

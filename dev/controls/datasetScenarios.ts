@@ -15,7 +15,7 @@ export const scenarioSchema = z.discriminatedUnion('name', [
 
 export type DatasetScenario = z.infer<typeof scenarioSchema>;
 
-export interface ScenarioResponse {
+interface ScenarioResponse {
   status: number;
   body: Buffer;
   /** The connection stays open after `body`, and nothing more arrives. */

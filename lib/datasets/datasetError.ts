@@ -34,6 +34,10 @@ export class DatasetError extends Error {
   }
 }
 
+export function createOfflineError(): DatasetError {
+  return new DatasetError('offline', 'The device has no network connection');
+}
+
 /** Requests and validation throw `DatasetError`, so any other error comes from device storage. */
 export function toDatasetError(error: unknown): DatasetError {
   return error instanceof DatasetError ? error : new DatasetError('storage', String(error), error);

@@ -30,7 +30,7 @@ function getFilePath(entry: ManifestEntry): string {
   return `${getDirectoryPath(entry.id)}/${getFileName(entry)}`;
 }
 
-function checkMatchesEntry({ formatVersion, island }: Dataset, entry: ManifestEntry): void {
+function assertMatchesEntry({ formatVersion, island }: Dataset, entry: ManifestEntry): void {
   const actual = { ...island, formatVersion };
   for (const field of ['formatVersion', 'id', 'datasetVersion', 'validFrom', 'validTo'] as const) {
     if (actual[field] === entry[field]) continue;
@@ -95,7 +95,7 @@ export async function installDatasetFile(
     await fileStorage.writeBytes(temporaryPath, bytes);
     const text = await readVerifiedText(dependencies, temporaryPath, entry);
     const dataset = await parseAndValidate(text, onProgress);
-    checkMatchesEntry(dataset, entry);
+    assertMatchesEntry(dataset, entry);
     await fileStorage.moveFile(temporaryPath, getFilePath(entry));
     const { provenance } = dataset;
     const installed = { ...entry, isSample: provenance.isSample, provenance };
@@ -116,7 +116,7 @@ export async function readDatasetFile(
 ): Promise<Dataset> {
   const text = await readVerifiedText(dependencies, getFilePath(installed), installed);
   const dataset = JSON.parse(text) as Dataset;
-  checkMatchesEntry(dataset, installed);
+  assertMatchesEntry(dataset, installed);
   return dataset;
 }
 

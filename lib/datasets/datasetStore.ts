@@ -1,7 +1,7 @@
 import { MutationObserver, type QueryClient } from '@tanstack/react-query';
 
 import type { AppDependencies } from '../dependencies/appDependencies';
-import { ISLANDS } from '../islands';
+import { COVERED_ISLAND_IDS } from '../islands';
 import { ObservableStore } from '../storage/observableStore';
 import { TaskQueue } from '../storage/taskQueue';
 import { getAzoresTime } from '../timetable/calendar';
@@ -16,19 +16,17 @@ import {
 } from './datasetFiles';
 import { requestDatasetFile } from './datasetServer';
 import {
-  checkIsConnected,
+  assertOnline,
   createManifestQuery,
   readCachedManifest,
   REQUEST_OPTIONS,
   type DatasetConnection,
 } from './manifestQuery';
-import type { Manifest, ManifestEntry } from './manifestSchema';
-import { checkIsInstallable, getUpdateStatus } from './updatePolicy';
+import { findManifestEntry, type Manifest, type ManifestEntry } from './manifestSchema';
+import { assertInstallable, getUpdateStatus } from './updatePolicy';
 
 /** The share of an install's progress that the transfer takes. Validation takes the rest. */
 const TRANSFER_PROGRESS_SHARE = 0.7;
-
-const COVERED_ISLAND_IDS = ISLANDS.filter(({ covered }) => covered).map(({ id }) => id);
 
 export interface IslandState {
   /** Null when the island has no usable dataset. */
@@ -183,7 +181,7 @@ export class DatasetStore extends ObservableStore<Record<string, IslandState>> {
   private async installEntry(islandId: string, manifest: Manifest): Promise<'updated'> {
     const entry = findManifestEntry(manifest, islandId);
     if (!entry) throw new DatasetError('notPublished', `The manifest has no island "${islandId}"`);
-    checkIsInstallable(entry);
+    assertInstallable(entry);
     this.updateIsland(islandId, { progress: 0, error: null });
     const bytes = await this.fetchDatasetFile(entry);
     const { installed, dataset } = await installDatasetFile(this.dependencies, entry, bytes, (fraction) =>
@@ -199,7 +197,7 @@ export class DatasetStore extends ObservableStore<Record<string, IslandState>> {
       ...REQUEST_OPTIONS,
       gcTime: 0,
       mutationFn: async () => {
-        await checkIsConnected(this.dependencies);
+        await assertOnline(this.dependencies);
         return requestDatasetFile(this.dependencies.datasetServerUrl, entry, (fraction) =>
           this.reportProgress(entry.id, fraction * TRANSFER_PROGRESS_SHARE),
         );
@@ -220,8 +218,4 @@ export class DatasetStore extends ObservableStore<Record<string, IslandState>> {
       this.updateIsland(islandId, { progress: roundedFraction });
     }
   }
-}
-
-export function findManifestEntry(manifest: Manifest | undefined, islandId: string): ManifestEntry | null {
-  return manifest?.islands.find(({ id }) => id === islandId) ?? null;
 }

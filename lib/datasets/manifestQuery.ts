@@ -2,7 +2,7 @@ import { queryOptions } from '@tanstack/react-query';
 import { z } from 'zod';
 
 import { readRecord, writeRecord } from '../storage/records';
-import { DatasetError } from './datasetError';
+import { createOfflineError, DatasetError } from './datasetError';
 import { requestManifest } from './datasetServer';
 import { manifestSchema, type Manifest } from './manifestSchema';
 
@@ -18,7 +18,7 @@ export interface DatasetConnection {
 
 /** One retry for a dropped connection or a server failure. Timeouts and rejected files are not retried. */
 export const REQUEST_OPTIONS = {
-  // The default mode would pause an offline request; `checkIsConnected` fails it instead.
+  // The default mode would pause an offline request; `assertOnline` fails it instead.
   networkMode: 'always',
   retry: (failureCount: number, error: Error) =>
     failureCount < 1 &&
@@ -27,8 +27,8 @@ export const REQUEST_OPTIONS = {
   retryDelay: RETRY_DELAY_MILLISECONDS,
 } as const;
 
-export async function checkIsConnected({ checkIsOnline }: DatasetConnection): Promise<void> {
-  if (!(await checkIsOnline())) throw new DatasetError('offline', 'The device has no network connection');
+export async function assertOnline({ checkIsOnline }: DatasetConnection): Promise<void> {
+  if (!(await checkIsOnline())) throw createOfflineError();
 }
 
 export function readCachedManifest(): Promise<Manifest | null> {
@@ -41,7 +41,7 @@ export function createManifestQuery(connection: DatasetConnection) {
     queryKey: ['manifest'],
     gcTime: Infinity,
     queryFn: async () => {
-      await checkIsConnected(connection);
+      await assertOnline(connection);
       const manifest = await requestManifest(connection.datasetServerUrl);
       // The stored copy only describes islands while offline, so a failed write does not fail the request.
       await Promise.allSettled([writeRecord(MANIFEST_KEY, { formatVersion: 1, ...manifest })]);

@@ -24,3 +24,7 @@ export const manifestSchema = z.object({ islands: z.array(manifestEntrySchema) }
 
 export type ManifestEntry = z.infer<typeof manifestEntrySchema>;
 export type Manifest = z.infer<typeof manifestSchema>;
+
+export function findManifestEntry(manifest: Manifest | undefined, islandId: string): ManifestEntry | null {
+  return manifest?.islands.find(({ id }) => id === islandId) ?? null;
+}

@@ -20,7 +20,7 @@ export function getUpdateStatus(
 }
 
 /** Refuses, before any download, a file that this release could not install. */
-export function checkIsInstallable({ url, formatVersion, byteLength }: ManifestEntry): void {
+export function assertInstallable({ url, formatVersion, byteLength }: ManifestEntry): void {
   if (formatVersion !== DATASET_FORMAT_VERSION) {
     throw new DatasetError('unsupportedFormat', `${url} has formatVersion ${formatVersion}`);
   }

@@ -4,9 +4,9 @@ import { useMemo, useSyncExternalStore } from 'react';
 import { useAppStores } from '../app-state/appStores';
 import { ISLANDS, type BundledIsland } from '../islands';
 import { useIsOnline } from '../network/connectivity';
-import { DatasetError } from './datasetError';
-import { EMPTY_ISLAND_STATE, findManifestEntry, type IslandState } from './datasetStore';
-import type { Manifest, ManifestEntry } from './manifestSchema';
+import { createOfflineError } from './datasetError';
+import { EMPTY_ISLAND_STATE, type IslandState } from './datasetStore';
+import { findManifestEntry, type Manifest, type ManifestEntry } from './manifestSchema';
 
 export type DownloadState = 'none' | 'downloading' | 'ready' | 'failed';
 
@@ -21,7 +21,7 @@ export interface IslandView extends BundledIsland, Omit<IslandState, 'timetable'
   downloadState: DownloadState;
 }
 
-const OFFLINE_ERROR = new DatasetError('offline', 'The device has no network connection');
+const OFFLINE_ERROR = createOfflineError();
 
 function getDownloadState({ installed, progress, error }: IslandState): DownloadState {
   if (installed) return 'ready';

@@ -1,2 +1,2 @@
-export { findIsland, GAZETTEERS, getDistanceToIslandMeters, ISLANDS } from './islands';
-export type { Bounds, BundledIsland, IslandGazetteer, KnownPlace } from './islands';
+export { COVERED_ISLAND_IDS, findIsland, GAZETTEERS, getDistanceToIslandMeters, ISLANDS } from './islands';
+export type { BundledIsland, IslandGazetteer, KnownPlace } from './islands';

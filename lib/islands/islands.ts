@@ -4,7 +4,7 @@ import knownPlacesData from './knownPlaces.json';
 import outlinesData from './outlines.json';
 import { getDistanceToPolygonMeters } from './polygon';
 
-export interface Bounds {
+interface Bounds {
   minLat: number;
   maxLat: number;
   minLon: number;
@@ -72,6 +72,10 @@ export const ISLANDS: readonly BundledIsland[] = [
   createIsland('sao-jorge', 'São Jorge', { covered: false }),
   createIsland('flores', 'Flores', { covered: false }),
 ];
+
+export const COVERED_ISLAND_IDS: readonly string[] = ISLANDS.filter(({ covered }) => covered).map(
+  ({ id }) => id,
+);
 
 /** Corvo is not in the Island chooser, but search recognises its names and reports it as not covered. */
 export const GAZETTEERS: readonly IslandGazetteer[] = [

@@ -19,7 +19,7 @@ const MAX_FIT_ZOOM = 14;
 /** How far the centre of the view can leave the map's content, as a fraction of the view. */
 const MAX_OVERSCROLL = 0.35;
 
-function clamp(value: number, minimum: number, maximum: number): number {
+export function clampNumber(value: number, minimum: number, maximum: number): number {
   'worklet';
   return Math.min(maximum, Math.max(minimum, value));
 }
@@ -61,7 +61,7 @@ export function zoomAboutPoint(
   viewSize: Size,
 ): Camera {
   'worklet';
-  const zoom = clamp(camera.zoom + zoomDelta, MIN_ZOOM, MAX_ZOOM);
+  const zoom = clampNumber(camera.zoom + zoomDelta, MIN_ZOOM, MAX_ZOOM);
   return anchorCamera(toMapPoint(screenPoint, camera, viewSize), screenPoint, zoom, viewSize);
 }
 
@@ -79,8 +79,8 @@ export function constrainCamera(camera: Camera, mapBox: Box, viewSize: Size): Ca
   const marginX = (viewSize.width * MAX_OVERSCROLL) / scale;
   const marginY = (viewSize.height * MAX_OVERSCROLL) / scale;
   return {
-    x: clamp(camera.x, mapBox.left - marginX, mapBox.right + marginX),
-    y: clamp(camera.y, mapBox.top - marginY, mapBox.bottom + marginY),
+    x: clampNumber(camera.x, mapBox.left - marginX, mapBox.right + marginX),
+    y: clampNumber(camera.y, mapBox.top - marginY, mapBox.bottom + marginY),
     zoom: camera.zoom,
   };
 }
@@ -119,7 +119,7 @@ export function fitCamera(mapBox: Box, screenBox: Box, viewSize: Size): Camera {
     Math.max(1, screenBox.right - screenBox.left) / (mapBox.right - mapBox.left),
     Math.max(1, screenBox.bottom - screenBox.top) / (mapBox.bottom - mapBox.top),
   );
-  const zoom = clamp(getZoom(scale), MIN_ZOOM, MAX_FIT_ZOOM);
+  const zoom = clampNumber(getZoom(scale), MIN_ZOOM, MAX_FIT_ZOOM);
   return anchorCamera(getBoxCentre(mapBox), getBoxCentre(screenBox), zoom, viewSize);
 }
 

@@ -5,7 +5,7 @@ import { formatTileKey, TileRateLimitError, type TileCoordinates, type TileSourc
 const REQUEST_TIMEOUT_MILLISECONDS = 20_000;
 const URL_PLACEHOLDERS = ['{z}', '{x}', '{y}'];
 
-export interface TileProviderConfig {
+interface TileProviderConfig {
   /** An XYZ URL such as `https://tiles.example.com/{z}/{x}/{y}@2x.png`. */
   urlTemplate: string | undefined;
   attribution: string | undefined;

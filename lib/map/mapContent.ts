@@ -1,6 +1,6 @@
 import type { MapSubject } from '../navigation/linkSchemas';
 import type { ItineraryDetail, RouteLabel, Waypoint } from '../planner/types';
-import { tokenize } from '../search/tokenize';
+import { normalizeName } from '../search/tokenize';
 import type { ServiceDate } from '../timetable/calendar';
 import type { ScheduledTime } from '../timetable/clockTime';
 import type { Route, Stop } from '../timetable/datasetSchema';
@@ -105,6 +105,6 @@ export function listStopEntries(timetable: Timetable, content: MapContent): Stop
         NEAREST_STOP_COUNT,
       );
     case 'island':
-      return listSortedEntries(timetable, ({ name }) => tokenize(name).join(' '));
+      return listSortedEntries(timetable, ({ name }) => normalizeName(name));
   }
 }

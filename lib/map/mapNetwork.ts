@@ -21,7 +21,7 @@ export interface NetworkStop extends Point {
   minZoom: number;
 }
 
-export interface MapNetwork {
+interface MapNetwork {
   lines: RouteLine[];
   /** Most important first. */
   stops: NetworkStop[];

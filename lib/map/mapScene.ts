@@ -59,14 +59,8 @@ function highlightRoute(timetable: Timetable, route: Route, orderedStops: Stop[]
     .filter(({ routeIds }) => routeIds.includes(route.id))
     .map(({ x, y, stopId, name }): UnthinnedMarker => {
       // A route runs both ways, so its two ends look alike.
-      return {
-        x,
-        y,
-        stopId,
-        name,
-        route,
-        kind: stopId === startStopId || stopId === endStopId ? 'start' : 'call',
-      };
+      const kind = stopId === startStopId || stopId === endStopId ? 'start' : 'call';
+      return { x, y, stopId, name, route, kind };
     });
   return { lines: lines.filter((line) => line.route.id === route.id), walks: [], markers };
 }
@@ -131,8 +125,8 @@ function getHighlight(timetable: Timetable, content: MapContent): Highlight {
 /** Returns two corners of the square about `centre` that reaches its `NEIGHBOUR_COUNT` nearest `stops`. */
 function listSurroundingCorners(centre: Point, stops: readonly Point[]): Point[] {
   const distances = stops.map((stop) => getDistance(centre, stop)).sort((first, second) => first - second);
-  const reach = distances[Math.min(NEIGHBOUR_COUNT, distances.length - 1)];
-  return [-reach, reach].map((offset) => ({ x: centre.x + offset, y: centre.y + offset }));
+  const radius = distances[Math.min(NEIGHBOUR_COUNT, distances.length - 1)];
+  return [-radius, radius].map((offset) => ({ x: centre.x + offset, y: centre.y + offset }));
 }
 
 export function buildMapScene(timetable: Timetable, content: MapContent): MapScene {

@@ -205,7 +205,7 @@ export function layoutMarkers(scene: MapScene, options: MarkerLayoutOptions): Pl
   return screenMarkers.map(({ placed }) => placed);
 }
 
-/** Returns the stop whose marker is nearest to `screenPoint`, within a finger's reach, or whose label is under it. */
+/** Returns the stop whose marker is nearest to `screenPoint`, within `HIT_RADIUS`, or whose label is under it. */
 export function findStopIdAt(
   placedMarkers: readonly PlacedMarker[],
   screenPoint: Point,

@@ -23,7 +23,7 @@ export interface OfflineMap {
   cache: TileCache;
 }
 
-export interface OfflineDownloadOptions {
+interface OfflineDownloadOptions {
   source: TileSource;
   signal: AbortSignal;
   onProgress(status: OfflineMapStatus): void;

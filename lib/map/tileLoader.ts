@@ -15,7 +15,7 @@ export interface DecodedTile<Image> {
   image: Image;
 }
 
-export interface TileLoaderOptions<Image> {
+interface TileLoaderOptions<Image> {
   cache: TileCache;
   /** Returns null when `imageBytes` is not an image. */
   decodeImage(imageBytes: Uint8Array): Image | null;

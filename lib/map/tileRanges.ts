@@ -1,5 +1,5 @@
 import type { Coordinates } from '../timetable/geometry';
-import { getVisibleBox, type Camera, type Size } from './camera';
+import { clampNumber, getVisibleBox, type Camera, type Size } from './camera';
 import {
   expandBox,
   getBoundingBox,
@@ -17,7 +17,7 @@ export const MIN_TILE_ZOOM = 8;
 export const MAX_TILE_ZOOM = 16;
 export const MAX_OFFLINE_ZOOM = 15;
 /** Up to this zoom, an offline map includes one tile of sea on every side, which fills the overview. */
-const MAX_OVERVIEW_ZOOM = 11;
+const MAX_SEA_MARGIN_ZOOM = 11;
 /** Harbours lie outside the simplified outline. */
 const COAST_MARGIN = 400 / METERS_PER_MAP_UNIT;
 /** In screen points. */
@@ -35,7 +35,7 @@ function listTilesInBox(box: Box, zoom: number): TileCoordinates[] {
 
 /** Lists the tiles that cover the view, nearest to its centre first. */
 export function listVisibleTiles(camera: Camera, viewSize: Size): TileCoordinates[] {
-  const zoom = Math.min(MAX_TILE_ZOOM, Math.max(MIN_TILE_ZOOM, Math.round(camera.zoom)));
+  const zoom = clampNumber(Math.round(camera.zoom), MIN_TILE_ZOOM, MAX_TILE_ZOOM);
   const centre = getTileAt(camera, zoom);
   const getOffset = ({ x, y }: TileCoordinates) => Math.hypot(x - centre.x, y - centre.y);
   return listTilesInBox(getVisibleBox(camera, viewSize, PREFETCH_MARGIN), zoom).sort(
@@ -69,7 +69,7 @@ function listXInBand(polygon: readonly Point[], top: number, bottom: number): nu
 
 /** In each row, lists the tiles from the west coast to the east coast. */
 function listIslandTiles(polygon: readonly Point[], zoom: number): TileCoordinates[] {
-  const margin = zoom <= MAX_OVERVIEW_ZOOM ? getTileSize(zoom) : COAST_MARGIN;
+  const margin = zoom <= MAX_SEA_MARGIN_ZOOM ? getTileSize(zoom) : COAST_MARGIN;
   const islandBox = expandBox(getBoundingBox(polygon), margin);
   const westColumn = listTilesInBox({ ...islandBox, right: islandBox.left }, zoom);
   return westColumn.flatMap((westTile) => {

@@ -10,7 +10,7 @@ import type { SearchResult } from './types';
 /** Longer text matches nothing. */
 export const MAX_SEARCH_TEXT_LENGTH = 200;
 
-export interface SearchOptions {
+interface SearchOptions {
   text: string;
   /** The downloaded islands. */
   timetables: readonly Timetable[];

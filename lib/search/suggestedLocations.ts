@@ -3,7 +3,7 @@ import { sortByIsland } from './islandOrder';
 import { getLocationCatalog } from './locationCatalog';
 import type { LocationResult } from './types';
 
-export interface SuggestionOptions {
+interface SuggestionOptions {
   /** The downloaded islands. */
   timetables: readonly Timetable[];
   activeIslandId: string | null;

@@ -22,7 +22,7 @@ export interface TextMatch<Document> {
   quality: number;
 }
 
-export interface TextQuery {
+interface TextQuery {
   /** Not empty. */
   tokens: readonly string[];
   allowTypos: boolean;

@@ -14,6 +14,11 @@ export function tokenize(text: string): string[] {
     .filter((token) => token !== '');
 }
 
+/** Names that differ only in accents, case or punctuation give the same text. */
+export function normalizeName(name: string): string {
+  return tokenize(name).join(' ');
+}
+
 /** Words that a visitor may omit or confuse: "Lajes de Pico" and "Lajes Pico" both mean "Lajes do Pico". */
 export const CONNECTIVES: ReadonlySet<string> = new Set(['da', 'das', 'de', 'do', 'dos', 'of', 'the']);
 

@@ -1,4 +1,3 @@
 export { isDateSelectable, pickDate, pickTime } from './nativePicker';
 export { getPublishedDataset } from './publishedDatasets';
 export { advanceTimers, renderApp, type RenderAppOptions } from './renderApp';
-export { TEST_DATE, TEST_TIME } from './testClock';

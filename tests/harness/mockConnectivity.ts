@@ -6,18 +6,18 @@ export function mockConnectivity(): (isConnected: boolean) => void {
   const listeners = new Set<(state: NetInfoState) => void>();
   let state = { isConnected: true } as NetInfoState;
 
-  function subscribe(listener: (state: NetInfoState) => void) {
+  function addListener(listener: (state: NetInfoState) => void) {
     listeners.add(listener);
     return () => void listeners.delete(listener);
   }
 
   function useMockNetInfo(): NetInfoState {
-    return useSyncExternalStore(subscribe, () => state);
+    return useSyncExternalStore(addListener, () => state);
   }
 
   const mockedNetInfo = jest.mocked(NetInfo);
   mockedNetInfo.fetch.mockImplementation(async () => state);
-  mockedNetInfo.addEventListener.mockImplementation(subscribe);
+  mockedNetInfo.addEventListener.mockImplementation(addListener);
   mockedNetInfo.useNetInfo.mockImplementation(useMockNetInfo);
 
   return (isConnected) => {

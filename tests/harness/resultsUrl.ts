@@ -1,11 +1,12 @@
 import { parseClockTime } from '../../lib/timetable/clockTime';
+import { TEST_DATE } from './testClock';
 
-/** `from` and `to` are place ids. The default is Madalena to Lajes do Pico on Tuesday 2027-01-12 after 09:30. */
+/** `from` and `to` are place ids. The default is Madalena to Lajes do Pico on `TEST_DATE` after 09:30. */
 export function createResultsUrl({
   islandId = 'pico',
   from = 'madalena',
   to = 'lajes-do-pico',
-  date = '2027-01-12',
+  date = TEST_DATE,
   time = '09:30',
   mode = 'departAfter',
 } = {}) {

@@ -16,7 +16,7 @@ function createNativeModule() {
   } satisfies StoreBillingModule;
 }
 
-test('passes the product id to the native module and returns its results', async () => {
+it('passes the product id to the native module and returns its results', async () => {
   const nativeModule = createNativeModule();
   expect(await callEveryMethod(createStoreBilling(PRODUCT_ID, nativeModule))).toEqual([
     true,
@@ -26,17 +26,17 @@ test('passes the product id to the native module and returns its results', async
   for (const method of Object.values(nativeModule)) expect(method).toHaveBeenCalledWith(PRODUCT_ID);
 });
 
-test('is unavailable in a build without the native module', async () => {
+it('is unavailable in a build without the native module', async () => {
   expect(await callEveryMethod(createStoreBilling(PRODUCT_ID))).toEqual(UNAVAILABLE_RESULTS);
 });
 
-test('is unavailable without a product id', async () => {
+it('is unavailable without a product id', async () => {
   expect(await callEveryMethod(createStoreBilling(undefined, createNativeModule()))).toEqual(
     UNAVAILABLE_RESULTS,
   );
 });
 
-test('reports a StoreKit error as unavailable', async () => {
+it('reports a StoreKit error as unavailable', async () => {
   const nativeModule = createNativeModule();
   for (const method of Object.values(nativeModule)) method.mockRejectedValue(new Error('networkError'));
   expect(await callEveryMethod(createStoreBilling(PRODUCT_ID, nativeModule))).toEqual(UNAVAILABLE_RESULTS);

@@ -70,8 +70,9 @@ export class DatasetTestEnvironment {
   /** Starts the app's stores on what the device holds. */
   async launch(): Promise<AppStores> {
     const stores = createAppStores({
+      ...nodeCrypto,
       fileStorage: this.fileStorage,
-      computeSha256: nodeCrypto.computeSha256,
+      tileSource: null,
       clock: { getEpochMilliseconds: () => Date.parse(this.now) },
       checkIsOnline: async () => this.isOnline,
       datasetServerUrl: `http://127.0.0.1:${(this.server.address() as AddressInfo).port}`,

@@ -22,14 +22,14 @@ function closeToPoint({ x, y }: Point) {
   return { x: expect.closeTo(x), y: expect.closeTo(y) };
 }
 
-test('toMapPoint inverts toScreenPoint', () => {
+it('toMapPoint inverts toScreenPoint', () => {
   expect(toScreenPoint(toMapPoint(FINGER, CAMERA, VIEW_SIZE), CAMERA, VIEW_SIZE)).toEqual(
     closeToPoint(FINGER),
   );
 });
 
 describe('zoomAboutPoint', () => {
-  test.each([
+  it.each([
     [1.5, 13.5],
     [-2, 10],
     [20, MAX_ZOOM],
@@ -43,39 +43,39 @@ describe('zoomAboutPoint', () => {
   });
 });
 
-test('panCamera moves the map with the finger', () => {
+it('panCamera moves the map with the finger', () => {
   const camera = panCamera(CAMERA, { x: 30, y: -10 });
   expect(toScreenPoint(CAMERA, camera, VIEW_SIZE)).toEqual({ x: 230, y: 390 });
 });
 
 describe('interpolateCamera', () => {
-  test('keeps the fixed point of a zoom fixed halfway through', () => {
+  it('keeps the fixed point of a zoom fixed halfway through', () => {
     const camera = interpolateCamera(CAMERA, zoomAboutPoint(CAMERA, FINGER, 2, VIEW_SIZE), 0.5);
     expect(toScreenPoint(toMapPoint(FINGER, CAMERA, VIEW_SIZE), camera, VIEW_SIZE)).toEqual(
       closeToPoint(FINGER),
     );
   });
 
-  test('extrapolates a pan without changing the zoom', () => {
+  it('extrapolates a pan without changing the zoom', () => {
     const camera = interpolateCamera(CAMERA, { ...CAMERA, x: 1002 }, 300);
     expect(camera).toEqual({ x: 1600, y: -500, zoom: expect.closeTo(12) });
   });
 });
 
 describe('fitCamera', () => {
-  test('a wide box fills the width of the screen box and is centred in its height', () => {
+  it('a wide box fills the width of the screen box and is centred in its height', () => {
     const camera = fitCamera({ left: 0, top: 0, right: 3600, bottom: 1000 }, SCREEN_BOX, VIEW_SIZE);
     expect(toScreenPoint({ x: 0, y: 0 }, camera, VIEW_SIZE)).toEqual(closeToPoint({ x: 20, y: 250 }));
     expect(toScreenPoint({ x: 3600, y: 1000 }, camera, VIEW_SIZE)).toEqual(closeToPoint({ x: 380, y: 350 }));
   });
 
-  test('a single point is centred at a zoom that shows its surroundings', () => {
+  it('a single point is centred at a zoom that shows its surroundings', () => {
     const camera = fitCamera({ left: 5, top: 5, right: 5, bottom: 5 }, SCREEN_BOX, VIEW_SIZE);
     expect(camera.zoom).toBe(14);
     expect(toScreenPoint({ x: 5, y: 5 }, camera, VIEW_SIZE)).toEqual({ x: 200, y: 300 });
   });
 
-  test('a screen box with no room gives the lowest zoom', () => {
+  it('a screen box with no room gives the lowest zoom', () => {
     const camera = fitCamera(
       { left: 0, top: 0, right: 900, bottom: 900 },
       { ...SCREEN_BOX, bottom: 50 },
@@ -85,7 +85,7 @@ describe('fitCamera', () => {
   });
 });
 
-test('constrainCamera keeps a part of the box in view', () => {
+it('constrainCamera keeps a part of the box in view', () => {
   const mapBox = { left: 0, top: 0, right: 100, bottom: 100 };
   const visibleBox = getVisibleBox(
     constrainCamera({ x: 1e6, y: -1e6, zoom: 12 }, mapBox, VIEW_SIZE),
@@ -97,11 +97,11 @@ test('constrainCamera keeps a part of the box in view', () => {
 });
 
 describe('bringIntoView', () => {
-  test('does not move for a point inside the screen box', () => {
+  it('does not move for a point inside the screen box', () => {
     expect(bringIntoView(CAMERA, CAMERA, SCREEN_BOX, VIEW_SIZE)).toBeNull();
   });
 
-  test('centres a point outside the screen box', () => {
+  it('centres a point outside the screen box', () => {
     const mapPoint = toMapPoint(FINGER, CAMERA, VIEW_SIZE);
     const camera = bringIntoView(CAMERA, mapPoint, SCREEN_BOX, VIEW_SIZE)!;
     expect(toScreenPoint(mapPoint, camera, VIEW_SIZE)).toEqual(closeToPoint({ x: 200, y: 300 }));

@@ -24,30 +24,30 @@ async function fetchFromServer(handleRequest: RequestListener): Promise<Uint8Arr
   );
 }
 
-test('there is no source without a URL template', () => {
+it('there is no source without a URL template', () => {
   expect(createHttpTileSource({ urlTemplate: undefined, attribution: undefined })).toBeNull();
 });
 
-test('a template without a placeholder is refused', () => {
+it('a template without a placeholder is refused', () => {
   expect(() => createHttpTileSource({ urlTemplate: '/{z}/{x}.png', attribution: ATTRIBUTION })).toThrow(
     '{y}',
   );
 });
 
-test('a template without an attribution is refused', () => {
+it('a template without an attribution is refused', () => {
   expect(() => createHttpTileSource({ urlTemplate: '/{z}/{x}/{y}.png', attribution: '' })).toThrow(
     'attribution',
   );
 });
 
-test('requests the filled-in template and returns the body', async () => {
+it('requests the filled-in template and returns the body', async () => {
   const bytes = await fetchFromServer((request, response) =>
     response.writeHead(200, { 'content-type': 'image/png' }).end(request.url),
   );
   expect(new TextDecoder().decode(bytes)).toBe('/12/1723/1572.png?key=abc');
 });
 
-test.each([
+it.each([
   [{ 'retry-after': '3' }, 3000],
   [{}, null],
 ])('status 429 with headers %j gives a delay of %p', async (headers, retryAfterMilliseconds) => {
@@ -59,7 +59,7 @@ test.each([
   });
 });
 
-test('the page of a captive portal is refused', async () => {
+it('the page of a captive portal is refused', async () => {
   await expect(
     fetchFromServer((_request, response) =>
       response.writeHead(200, { 'content-type': 'text/html' }).end('Sign in'),
@@ -67,6 +67,6 @@ test('the page of a captive portal is refused', async () => {
   ).rejects.toThrow('"text/html", expected an image');
 });
 
-test('status 404 is an error', async () => {
+it('status 404 is an error', async () => {
   await expect(fetchFromServer((_request, response) => response.writeHead(404).end())).rejects.toThrow('404');
 });

@@ -51,19 +51,19 @@ const listKinds = (content: MapContent) =>
   Object.fromEntries(buildMapScene(timetable, content).markers.map(({ name, kind }) => [name, kind]));
 
 describe('buildMapNetwork', () => {
-  test('same-name stops are one stop with the routes of both', () => {
+  it('same-name stops are one stop with the routes of both', () => {
     expect(buildMapNetwork(timetable).stops.filter(({ name }) => name === 'Cais')).toMatchObject([
       { stopId: 'C', routeIds: ['1', '2'] },
     ]);
   });
 
-  test('the stop nearest to the centre of a town comes first', () => {
+  it('the stop nearest to the centre of a town comes first', () => {
     expect(buildMapNetwork(timetable).stops[0]).toMatchObject({ stopId: 'B', townName: 'Vila' });
   });
 });
 
 describe('buildMapScene', () => {
-  test('an itinerary marks its start, calls, transfers and end', () => {
+  it('an itinerary marks its start, calls, transfers and end', () => {
     expect(listKinds(planToLake())).toEqual({
       Porto: 'start',
       Água: 'call',
@@ -74,18 +74,18 @@ describe('buildMapScene', () => {
     });
   });
 
-  test('an itinerary has a line for each bus and each walk', () => {
+  it('an itinerary has a line for each bus and each walk', () => {
     const { highlightedLines, walks } = buildMapScene(timetable, planToLake());
     expect(highlightedLines.map(({ route }) => route.id)).toEqual(['1', '2']);
     expect(walks).toHaveLength(1);
   });
 
-  test('an itinerary is fitted without the rest of its routes', () => {
+  it('an itinerary is fitted without the rest of its routes', () => {
     const { focusBox, markers } = buildMapScene(timetable, planToLake());
     expect(focusBox).toEqual(getBoundingBox(markers.filter(({ kind }) => kind !== 'network')));
   });
 
-  test('a route marks both of its ends', () => {
+  it('a route marks both of its ends', () => {
     expect(listKinds(resolveRoute('1')!)).toEqual({
       Porto: 'start',
       Água: 'call',
@@ -95,14 +95,14 @@ describe('buildMapScene', () => {
     });
   });
 
-  test('the island is fitted whole', () => {
+  it('the island is fitted whole', () => {
     const { focusBox, outline } = buildMapScene(timetable, { subject: 'island' });
     expect(outline.every((point) => isInsideBox(point, focusBox))).toBe(true);
   });
 });
 
 describe('listStopEntries', () => {
-  test('lists an itinerary in travel order, with the routes to board', () => {
+  it('lists an itinerary in travel order, with the routes to board', () => {
     const entries = listStopEntries(timetable, planToLake());
     expect(entries.map(({ name, boardedRoute }) => [name, boardedRoute?.id])).toEqual([
       ['Porto', '1'],
@@ -114,23 +114,23 @@ describe('listStopEntries', () => {
     ]);
   });
 
-  test('lists a route in the order of its first direction', () => {
+  it('lists a route in the order of its first direction', () => {
     expect(listNames(resolveRoute('1')!)).toEqual(['Porto', 'Água', 'Cais', 'Baía']);
   });
 
-  test('lists an island by name, ignoring accents', () => {
+  it('lists an island by name, ignoring accents', () => {
     expect(listNames({ subject: 'island' })).toEqual(['Água', 'Baía', 'Cais', 'Monte', 'Porto']);
   });
 
-  test('lists a stop, then its neighbours by distance', () => {
+  it('lists a stop, then its neighbours by distance', () => {
     expect(listNames(resolveStop('C2')!)).toEqual(['Cais', 'Água', 'Monte', 'Porto', 'Baía']);
   });
 });
 
-test('an unknown route or stop resolves to null', () => {
+it('an unknown route or stop resolves to null', () => {
   expect([resolveRoute('99'), resolveStop('Z')]).toEqual([null, null]);
 });
 
-test('coordinates are formatted with five decimals', () => {
+it('coordinates are formatted with five decimals', () => {
   expect(formatCoordinates({ lat: 38.5, lon: -28.524351 })).toBe('38.50000, -28.52435');
 });

@@ -41,7 +41,7 @@ function listStopIds(placedMarkers: ReturnType<typeof runLayout>) {
 }
 
 describe('markers', () => {
-  test('omits a marker below its zoom and one far outside the view', () => {
+  it('omits a marker below its zoom and one far outside the view', () => {
     const markers = [
       createMarker('A', 50, 50),
       createMarker('B', 90, 90, { minZoom: 15 }),
@@ -50,12 +50,12 @@ describe('markers', () => {
     expect(listStopIds(runLayout(markers))).toEqual(['A']);
   });
 
-  test('the selected stop comes first, whatever its zoom', () => {
+  it('the selected stop comes first, whatever its zoom', () => {
     const markers = [createMarker('A', 50, 50), createMarker('B', 90, 90, { minZoom: 15 })];
     expect(listStopIds(runLayout(markers, { selectedStopId: 'B' }))).toEqual(['B', 'A']);
   });
 
-  test('omits a network stop that would touch a highlighted one', () => {
+  it('omits a network stop that would touch a highlighted one', () => {
     expect(
       listStopIds(runLayout([createMarker('A', 50, 50, { kind: 'start' }), createMarker('B', 58, 50)])),
     ).toEqual(['A']);
@@ -63,7 +63,7 @@ describe('markers', () => {
 });
 
 describe('labels', () => {
-  test('a label is beside its marker, clear of the ring', () => {
+  it('a label is beside its marker, clear of the ring', () => {
     expect(runLayout([createMarker('A', 200, 400)])[0].labelBox).toEqual({
       left: 8,
       top: -7,
@@ -72,20 +72,20 @@ describe('labels', () => {
     });
   });
 
-  test('a label goes to the seaward side of its marker', () => {
+  it('a label goes to the seaward side of its marker', () => {
     expect(runLayout([createMarker('A', 200, 700)])[0].labelBox).toMatchObject({ left: -40, top: 8 });
   });
 
-  test('a label stays inside the label area', () => {
+  it('a label stays inside the label area', () => {
     expect(runLayout([createMarker('A', 380, 400)])[0].labelBox!.right).toBeLessThanOrEqual(20);
   });
 
-  test('a label keeps clear of a control', () => {
+  it('a label keeps clear of a control', () => {
     const controlBoxes = [{ left: 230, top: 380, right: 280, bottom: 420 }];
     expect(runLayout([createMarker('A', 200, 400)], { controlBoxes })[0].labelBox!.right).toBeLessThan(0);
   });
 
-  test('a label keeps off the highlighted line', () => {
+  it('a label keeps off the highlighted line', () => {
     const highlightedLines = [
       {
         route: { id: '1', color: null },
@@ -102,7 +102,7 @@ describe('labels', () => {
     ).toBeLessThan(0);
   });
 
-  test('no two labels overlap in a dense grid of stops', () => {
+  it('no two labels overlap in a dense grid of stops', () => {
     const markers = Array.from({ length: 60 }, (_, index) =>
       createMarker(`S${index}`, 40 + (index % 6) * 60, 100 + Math.floor(index / 6) * 30),
     );
@@ -130,7 +130,7 @@ describe('labels', () => {
     expect(overlappingBoxes).toEqual([]);
   });
 
-  test.each([
+  it.each([
     [10, ['Horta', 'Cedros']],
     [14, ['Avenida', 'Cedros (Praça)']],
   ])('at zoom %d the labels read %j', (zoom, expectedTexts) => {
@@ -151,7 +151,7 @@ describe('findStopIdAt', () => {
     createMarker('Lake', 50, 50, { stopId: null, kind: 'end' }),
   ]);
 
-  test.each([
+  it.each([
     ['the nearer of two stops', { x: 195, y: 418 }, 'B'],
     ['a stop 21 points away', { x: 179, y: 400 }, 'A'],
     ['nothing 23 points away', { x: 177, y: 400 }, null],
@@ -161,7 +161,7 @@ describe('findStopIdAt', () => {
     expect(findStopIdAt(placedMarkers, screenPoint, CAMERA, VIEW_SIZE)).toBe(expectedStopId);
   });
 
-  test('uses the camera of the tap, not that of the layout', () => {
+  it('uses the camera of the tap, not that of the layout', () => {
     expect(findStopIdAt(placedMarkers, { x: 100, y: 400 }, { ...CAMERA, x: 300 }, VIEW_SIZE)).toBe('A');
   });
 });

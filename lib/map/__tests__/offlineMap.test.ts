@@ -21,7 +21,7 @@ function createDownload(tileCount: number) {
 }
 
 describe('downloadOfflineMap', () => {
-  test('stores every tile and reports rising progress', async () => {
+  it('stores every tile and reports rising progress', async () => {
     const { offlineMap, runDownload } = createDownload(5);
     const percents: number[] = [];
     await runDownload(undefined, (status) => percents.push(getSavedPercent(status)));
@@ -32,7 +32,7 @@ describe('downloadOfflineMap', () => {
     });
   });
 
-  test('an interrupted download rejects, and the next one fetches only the missing tiles', async () => {
+  it('an interrupted download rejects, and the next one fetches only the missing tiles', async () => {
     const { offlineMap, source, runDownload } = createDownload(20);
     source.fetchTile.mockImplementation(async (tile) => {
       if (tile.x >= 8) throw new Error('Network Error');
@@ -47,7 +47,7 @@ describe('downloadOfflineMap', () => {
     expect(isMapComplete(await getOfflineMapStatus(offlineMap))).toBe(true);
   });
 
-  test('a cancelled download resolves, keeps its tiles and starts no more requests', async () => {
+  it('a cancelled download resolves, keeps its tiles and starts no more requests', async () => {
     const { offlineMap, source, runDownload } = createDownload(50);
     const controller = new AbortController();
     await runDownload(controller.signal, () => controller.abort());
@@ -55,7 +55,7 @@ describe('downloadOfflineMap', () => {
     expect((await getOfflineMapStatus(offlineMap)).savedTileCount).toBe(MAX_CONCURRENT_REQUESTS);
   });
 
-  test('rejects when the disk is full', async () => {
+  it('rejects when the disk is full', async () => {
     const { fileStorage, runDownload } = createDownload(5);
     jest.spyOn(fileStorage, 'writeBytes').mockRejectedValue(new Error('No space left'));
     await expect(runDownload()).rejects.toThrow('No space left');
@@ -63,7 +63,7 @@ describe('downloadOfflineMap', () => {
 });
 
 describe('getOfflineMapStatus', () => {
-  test('a viewed tile outside the offline map counts towards the size only', async () => {
+  it('a viewed tile outside the offline map counts towards the size only', async () => {
     const { offlineMap } = createDownload(5);
     await offlineMap.cache.writeTile({ zoom: 16, x: 0, y: 0 }, new Uint8Array(1000));
     const status = await getOfflineMapStatus(offlineMap);
@@ -71,7 +71,7 @@ describe('getOfflineMapStatus', () => {
     expect(status.storedBytes).toBeGreaterThanOrEqual(1000);
   });
 
-  test('a few tiny sea tiles barely lower the estimate', async () => {
+  it('a few tiny sea tiles barely lower the estimate', async () => {
     const { offlineMap } = createDownload(1000);
     const initialStatus = await getOfflineMapStatus(offlineMap);
     for (const tile of offlineMap.tiles.slice(0, 8)) await offlineMap.cache.writeTile(tile, encodeTile(tile));
@@ -88,20 +88,20 @@ describe('OfflineMapStore', () => {
     return { store: new OfflineMapStore({ ...dependencies, tileSource }), fileStorage, tileSource };
   }
 
-  test('a second request to save joins the running download', async () => {
+  it('a second request to save joins the running download', async () => {
     const { store, tileSource } = createStore();
     await Promise.all([store.saveMap('graciosa'), store.saveMap('graciosa')]);
     expect(tileSource.fetchTile).toHaveBeenCalledTimes(store.getState().graciosa!.status!.tileCount);
   });
 
-  test('a failure sets the download state and does not reject', async () => {
+  it('a failure sets the download state and does not reject', async () => {
     const { store, tileSource } = createStore();
     tileSource.fetchTile.mockRejectedValue(new Error('Network Error'));
     await store.saveMap('graciosa');
     expect(store.getState().graciosa!.downloadState).toBe('failed');
   });
 
-  test('deleting during a download leaves no file', async () => {
+  it('deleting during a download leaves no file', async () => {
     const { store, fileStorage, tileSource } = createStore();
     const requestStarted = new Promise((resolve) => {
       tileSource.fetchTile.mockImplementation(async (tile) => {

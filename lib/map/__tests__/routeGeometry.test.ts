@@ -7,7 +7,7 @@ const INLAND = { x: 300, y: 900 };
 const SHAPE = [WEST, BEND, EAST];
 
 describe('buildRoutePolylines', () => {
-  test('a pattern on the shape adds no line, in either direction', () => {
+  it('a pattern on the shape adds no line, in either direction', () => {
     expect(
       buildRoutePolylines(SHAPE, [
         [WEST, { x: 150, y: 105 }, EAST],
@@ -16,7 +16,7 @@ describe('buildRoutePolylines', () => {
     ).toEqual([SHAPE]);
   });
 
-  test('a branch is drawn once, joined at both ends', () => {
+  it('a branch is drawn once, joined at both ends', () => {
     expect(
       buildRoutePolylines(SHAPE, [
         [WEST, INLAND, EAST],
@@ -25,26 +25,26 @@ describe('buildRoutePolylines', () => {
     ).toEqual([SHAPE, [WEST, INLAND, EAST]]);
   });
 
-  test('a route without a shape is drawn through its stops', () => {
+  it('a route without a shape is drawn through its stops', () => {
     expect(buildRoutePolylines([], [[WEST, EAST]])).toEqual([[WEST, EAST]]);
   });
 });
 
 describe('traceStops', () => {
-  test('follows the shape between two stops', () => {
+  it('follows the shape between two stops', () => {
     expect(traceStops([WEST, EAST], SHAPE)).toEqual([WEST, BEND, EAST]);
   });
 
-  test('follows the shape against its direction', () => {
+  it('follows the shape against its direction', () => {
     const shape = [WEST, { x: 200, y: 100 }, { x: 400, y: 100 }, EAST];
     expect(traceStops([EAST, WEST], shape)).toEqual([...shape].reverse());
   });
 
-  test('a stop off the shape gets a straight line', () => {
+  it('a stop off the shape gets a straight line', () => {
     expect(traceStops([WEST, INLAND], SHAPE)).toEqual([WEST, INLAND]);
   });
 
-  test('does not go round a whole loop between its two ends', () => {
+  it('does not go round a whole loop between its two ends', () => {
     const loopEnd = { x: 40, y: 0 };
     expect(traceStops([loopEnd, WEST], [WEST, INLAND, EAST, loopEnd])).toEqual([loopEnd, WEST]);
   });

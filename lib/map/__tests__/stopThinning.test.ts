@@ -4,7 +4,7 @@ import { MAX_ZOOM } from '../camera';
 import { getDistance, getScale } from '../projection';
 import { computeMinZooms, getScatteredPriority, STOP_SPACING } from '../stopThinning';
 
-test('the first point is drawn at every zoom', () => {
+it('the first point is drawn at every zoom', () => {
   expect(
     computeMinZooms([
       { x: 0, y: 0 },
@@ -13,7 +13,7 @@ test('the first point is drawn at every zoom', () => {
   ).toBe(-Infinity);
 });
 
-test('a point appears at the zoom where it is STOP_SPACING from an earlier one', () => {
+it('a point appears at the zoom where it is STOP_SPACING from an earlier one', () => {
   expect(
     computeMinZooms([
       { x: 0, y: 0 },
@@ -22,7 +22,7 @@ test('a point appears at the zoom where it is STOP_SPACING from an earlier one',
   ).toBe(12);
 });
 
-test('points at one position all appear before the highest zoom', () => {
+it('points at one position all appear before the highest zoom', () => {
   expect(
     computeMinZooms([
       { x: 5, y: 5 },
@@ -31,7 +31,7 @@ test('points at one position all appear before the highest zoom', () => {
   ).toBeLessThan(MAX_ZOOM);
 });
 
-test('no two drawn points are closer than STOP_SPACING', () => {
+it('no two drawn points are closer than STOP_SPACING', () => {
   const coordinate = fc.integer({ min: -2000, max: 2000 });
   const pointsArbitrary = fc.array(fc.record({ x: coordinate, y: coordinate }), {
     maxLength: 60,
@@ -51,7 +51,7 @@ test('no two drawn points are closer than STOP_SPACING', () => {
   );
 });
 
-test('scattered priority thins a dense line evenly instead of hiding it', () => {
+it('scattered priority thins a dense line evenly instead of hiding it', () => {
   const points = Array.from({ length: 100 }, (_, index) => ({
     x: index * 5,
     y: 0,

@@ -4,17 +4,17 @@ import { createTestCache, encodeTile } from './tileFixtures';
 const TILE = { zoom: 12, x: 1723, y: 1572 };
 const TILE_PATH = 'tiles/pico/12-1723-1572.tile';
 
-test('reads back a written tile', async () => {
+it('reads back a written tile', async () => {
   const { cache } = createTestCache();
   await cache.writeTile(TILE, encodeTile(TILE));
   expect(await cache.readTile(TILE)).toEqual(encodeTile(TILE));
 });
 
-test('a tile that was never written is missing', async () => {
+it('a tile that was never written is missing', async () => {
   expect(await createTestCache().cache.readTile(TILE)).toBeNull();
 });
 
-test.each<[string, (bytes: Uint8Array) => Uint8Array]>([
+it.each<[string, (bytes: Uint8Array) => Uint8Array]>([
   ['empty', () => new Uint8Array()],
   ['truncated', (bytes) => bytes.slice(0, -1)],
   ['altered', (bytes) => Uint8Array.of(...bytes.slice(0, -1), 0)],
@@ -26,20 +26,20 @@ test.each<[string, (bytes: Uint8Array) => Uint8Array]>([
   expect(fileStorage.files.size).toBe(0);
 });
 
-test('an interrupted write leaves no stored tile', async () => {
+it('an interrupted write leaves no stored tile', async () => {
   const { cache, fileStorage } = createTestCache();
   jest.spyOn(fileStorage, 'moveFile').mockRejectedValueOnce(new Error('Process killed'));
   await expect(cache.writeTile(TILE, encodeTile(TILE))).rejects.toThrow('Process killed');
   expect(await cache.listTiles()).toEqual(new Map());
 });
 
-test('two concurrent writes of one tile both succeed', async () => {
+it('two concurrent writes of one tile both succeed', async () => {
   const { cache, fileStorage } = createTestCache();
   await Promise.all([cache.writeTile(TILE, encodeTile(TILE)), cache.writeTile(TILE, encodeTile(TILE))]);
   expect([...fileStorage.files.keys()]).toEqual([TILE_PATH]);
 });
 
-test('deleting the tiles of one island keeps those of another', async () => {
+it('deleting the tiles of one island keeps those of another', async () => {
   const { cache, dependencies } = createTestCache();
   const faialCache = createTileCache(dependencies, 'faial');
   await cache.writeTile(TILE, encodeTile(TILE));

@@ -19,7 +19,7 @@ function createThrottledSource(retryAfterMilliseconds: number | null) {
   return { source, requestTimes };
 }
 
-test('runs at most MAX_CONCURRENT_REQUESTS at once, in order', async () => {
+it('runs at most MAX_CONCURRENT_REQUESTS at once, in order', async () => {
   const source = createTestSource();
   source.fetchTile.mockImplementation(
     (tile) => new Promise((resolve) => setTimeout(resolve, 100, encodeTile(tile))),
@@ -35,7 +35,7 @@ test('runs at most MAX_CONCURRENT_REQUESTS at once, in order', async () => {
   expect(source.fetchTile.mock.calls.map(([tile]) => tile)).toEqual(tiles);
 });
 
-test('retries a throttled request after the delay that the provider names', async () => {
+it('retries a throttled request after the delay that the provider names', async () => {
   const source = createTestSource();
   source.fetchTile.mockRejectedValueOnce(new TileRateLimitError(7000));
   const result = createTileFetcher(source)(TILE, signal);
@@ -46,7 +46,7 @@ test('retries a throttled request after the delay that the provider names', asyn
   expect(await result).toEqual(encodeTile(TILE));
 });
 
-test('doubles the delay after each throttled retry, then fails', async () => {
+it('doubles the delay after each throttled retry, then fails', async () => {
   const { source, requestTimes } = createThrottledSource(null);
   const error = createTileFetcher(source)(TILE, signal).catch((reason: unknown) => reason);
   await jest.runAllTimersAsync();
@@ -55,12 +55,12 @@ test('doubles the delay after each throttled retry, then fails', async () => {
   expect(requestTimes.slice(0, 4)).toEqual([0, 1000, 3000, 7000]);
 });
 
-test('fails at once when the provider asks for an hour', async () => {
+it('fails at once when the provider asks for an hour', async () => {
   const { source } = createThrottledSource(3_600_000);
   await expect(createTileFetcher(source)(TILE, signal)).rejects.toBeInstanceOf(TileRateLimitError);
 });
 
-test('an abort ends the back-off without another request', async () => {
+it('an abort ends the back-off without another request', async () => {
   const { source, requestTimes } = createThrottledSource(30_000);
   const controller = new AbortController();
   const result = createTileFetcher(source)(TILE, controller.signal);
@@ -70,7 +70,7 @@ test('an abort ends the back-off without another request', async () => {
   expect(requestTimes).toEqual([0]);
 });
 
-test('does not retry any other error', async () => {
+it('does not retry any other error', async () => {
   const source = createTestSource();
   source.fetchTile.mockRejectedValueOnce(new Error('Status 500'));
   await expect(createTileFetcher(source)(TILE, signal)).rejects.toThrow('Status 500');

@@ -46,7 +46,7 @@ function flushPromises(): Promise<void> {
   return new Promise((resolve) => setImmediate(resolve));
 }
 
-test('draws and stores a fetched tile', async () => {
+it('draws and stores a fetched tile', async () => {
   const { loader, cache, fetchTile, listDrawnKeys } = createLoader();
   loader.showTiles([TILE], fetchTile);
   await flushPromises();
@@ -54,7 +54,7 @@ test('draws and stores a fetched tile', async () => {
   expect(await cache.readTile(TILE)).toEqual(encodeTile(TILE));
 });
 
-test('does not fetch a stored tile', async () => {
+it('does not fetch a stored tile', async () => {
   const { loader, cache, fetchTile, listDrawnKeys } = createLoader();
   await cache.writeTile(TILE, encodeTile(TILE));
   loader.showTiles([TILE], fetchTile);
@@ -63,7 +63,7 @@ test('does not fetch a stored tile', async () => {
   expect(fetchTile).not.toHaveBeenCalled();
 });
 
-test('offline, the nearest stored ancestor is drawn once, under the stored tiles', async () => {
+it('offline, the nearest stored ancestor is drawn once, under the stored tiles', async () => {
   const { loader, cache, listDrawnKeys } = createLoader();
   for (const tile of [TILE, GRANDPARENT, { zoom: 9, x: 1, y: 0 }])
     await cache.writeTile(tile, encodeTile(tile));
@@ -72,7 +72,7 @@ test('offline, the nearest stored ancestor is drawn once, under the stored tiles
   expect(listDrawnKeys()).toEqual(['10-2-1', '12-8-4']);
 });
 
-test('after a zoom out, a decoded child is drawn until its parent arrives', async () => {
+it('after a zoom out, a decoded child is drawn until its parent arrives', async () => {
   const { loader, fetchTile, listDrawnKeys } = createLoader();
   loader.showTiles([TILE], fetchTile);
   await flushPromises();
@@ -82,7 +82,7 @@ test('after a zoom out, a decoded child is drawn until its parent arrives', asyn
   expect(listDrawnKeys()).toEqual(['11-4-2']);
 });
 
-test('a response that is not an image is neither drawn nor stored', async () => {
+it('a response that is not an image is neither drawn nor stored', async () => {
   const { loader, fileStorage, fetchTile, listDrawnKeys } = createLoader();
   fetchTile.mockResolvedValue(new Uint8Array());
   loader.showTiles([TILE], fetchTile);
@@ -91,7 +91,7 @@ test('a response that is not an image is neither drawn nor stored', async () => 
   expect(fileStorage.files.size).toBe(0);
 });
 
-test('a failed tile is fetched again on the next call', async () => {
+it('a failed tile is fetched again on the next call', async () => {
   const { loader, fetchTile, listDrawnKeys } = createLoader();
   fetchTile.mockRejectedValueOnce(new Error('Network Error'));
   loader.showTiles([TILE], fetchTile);
@@ -101,7 +101,7 @@ test('a failed tile is fetched again on the next call', async () => {
   expect(listDrawnKeys()).toEqual(['12-8-4']);
 });
 
-test('a tile that cannot be stored is still drawn', async () => {
+it('a tile that cannot be stored is still drawn', async () => {
   const { loader, fileStorage, fetchTile, listDrawnKeys } = createLoader();
   jest.spyOn(fileStorage, 'writeBytes').mockRejectedValue(new Error('No space left'));
   loader.showTiles([TILE], fetchTile);
@@ -109,7 +109,7 @@ test('a tile that cannot be stored is still drawn', async () => {
   expect(listDrawnKeys()).toEqual(['12-8-4']);
 });
 
-test('aborts the request of a tile that leaves the view, and keeps the others', async () => {
+it('aborts the request of a tile that leaves the view, and keeps the others', async () => {
   const { loader, fetchTile } = createLoader();
   fetchTile.mockReturnValue(new Promise(() => {}));
   const [leavingTile, stayingTile] = listRowTiles(2);
@@ -120,7 +120,7 @@ test('aborts the request of a tile that leaves the view, and keeps the others', 
   expect(fetchTile.mock.calls.map(([, signal]) => signal.aborted)).toEqual([true, false]);
 });
 
-test('keeps at most MAX_DECODED_TILES images, and never evicts a visible one', async () => {
+it('keeps at most MAX_DECODED_TILES images, and never evicts a visible one', async () => {
   const { loader, fetchTile, listDrawnKeys, countLiveImages } = createLoader();
   for (const tile of listRowTiles(2 * MAX_DECODED_TILES)) {
     loader.showTiles([TILE, tile], fetchTile);
@@ -130,7 +130,7 @@ test('keeps at most MAX_DECODED_TILES images, and never evicts a visible one', a
   expect(countLiveImages()).toBe(MAX_DECODED_TILES);
 });
 
-test('dispose frees every image, including one that arrives later', async () => {
+it('dispose frees every image, including one that arrives later', async () => {
   const { loader, fetchTile, countLiveImages } = createLoader();
   loader.showTiles([TILE], fetchTile);
   await flushPromises();

@@ -23,7 +23,7 @@ function getOfflineTileKey(coordinates: Coordinates): string {
 }
 
 describe('listVisibleTiles', () => {
-  test('covers the corners of the view and starts at its centre', () => {
+  it('covers the corners of the view and starts at its centre', () => {
     const camera = { ...PICO_CENTRE, zoom: 12.4 };
     const tiles = listVisibleTiles(camera, VIEW_SIZE);
     expect(tiles[0]).toEqual(getTileAt(camera, 12));
@@ -35,29 +35,29 @@ describe('listVisibleTiles', () => {
     }
   });
 
-  test('requests no zoom above MAX_TILE_ZOOM', () => {
+  it('requests no zoom above MAX_TILE_ZOOM', () => {
     expect(listVisibleTiles({ ...PICO_CENTRE, zoom: 17 }, VIEW_SIZE)[0].zoom).toBe(MAX_TILE_ZOOM);
   });
 
-  test('the smallest tiles of a large phone fit the decoded tile limit', () => {
+  it('the smallest tiles of a large phone fit the decoded tile limit', () => {
     expect(listVisibleTiles({ ...PICO_CENTRE, zoom: 12.5 }, VIEW_SIZE).length).toBeLessThan(
       MAX_DECODED_TILES,
     );
   });
 });
 
-test('a tile is the parent of each of its four children', () => {
+it('a tile is the parent of each of its four children', () => {
   const tile = { zoom: 10, x: 431, y: 393 };
   expect(new Set(listChildTiles(tile).map(formatTileKey)).size).toBe(4);
   expect(listChildTiles(tile).map(getParentTile)).toEqual([tile, tile, tile, tile]);
 });
 
-test('a tile of the lowest zoom has no parent', () => {
+it('a tile of the lowest zoom has no parent', () => {
   expect(getParentTile({ zoom: MIN_TILE_ZOOM, x: 107, y: 98 })).toBeNull();
 });
 
 describe('listOfflineTiles', () => {
-  test.each(ISLANDS)('covers the land and harbours of $name, each tile once', (island) => {
+  it.each(ISLANDS)('covers the land and harbours of $name, each tile once', (island) => {
     const tiles = listOfflineTiles(island.outline);
     const tileKeys = new Set(tiles.map(formatTileKey));
     const { minLat, maxLat, minLon, maxLon } = island.bounds;
@@ -70,13 +70,13 @@ describe('listOfflineTiles', () => {
     expect(tileKeys.size).toBe(tiles.length);
   });
 
-  test('skips the open sea in the corners of the bounding box', () => {
+  it('skips the open sea in the corners of the bounding box', () => {
     const tileKeys = listOfflineTiles(PICO.outline).map(formatTileKey);
     expect(tileKeys).not.toContain(getOfflineTileKey({ lat: PICO.bounds.maxLat, lon: PICO.bounds.maxLon }));
     expect(tileKeys).not.toContain(getOfflineTileKey({ lat: PICO.bounds.minLat, lon: PICO.bounds.minLon }));
   });
 
-  test('has an ancestor for the top of the widest view', () => {
+  it('has an ancestor for the top of the widest view', () => {
     const topPoint = toMapPoint({ x: 0, y: 100 }, { ...PICO_CENTRE, zoom: MIN_ZOOM }, VIEW_SIZE);
     expect(listOfflineTiles(PICO.outline)).toContainEqual(getTileAt(topPoint, MIN_TILE_ZOOM));
   });

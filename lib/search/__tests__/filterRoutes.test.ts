@@ -14,27 +14,27 @@ const timetable = buildTimetable({
   ],
 });
 
-function filter(text: string): [string, string | null][] {
+function listMatches(text: string): [string, string | null][] {
   return filterRoutes(timetable, text).map(({ summary, stopName }) => [summary.route.id, stopName]);
 }
 
 describe('filterRoutes', () => {
   it('lists every route for blank text', () => {
-    expect(filter(' ').map(([routeId]) => routeId)).toEqual(['1', '2', '205']);
+    expect(listMatches(' ').map(([routeId]) => routeId)).toEqual(['1', '2', '205']);
   });
 
   it('puts the exact number before longer numbers', () => {
-    expect(filter('2').map(([routeId]) => routeId)).toEqual(['2', '205']);
+    expect(listMatches('2').map(([routeId]) => routeId)).toEqual(['2', '205']);
   });
 
   it('lists matches by name before matches by stop', () => {
-    expect(filter('lajes')).toEqual([
+    expect(listMatches('lajes')).toEqual([
       ['2', null],
       ['1', 'Lajes'],
     ]);
   });
 
   it('forgives a typo', () => {
-    expect(filter('candalaria')).toEqual([['2', 'Candelária']]);
+    expect(listMatches('candalaria')).toEqual([['2', 'Candelária']]);
   });
 });

@@ -9,12 +9,12 @@ function buildIsland(stopNames: string[], options: Partial<DatasetOptions> = {})
   });
 }
 
-function search(text: string, timetables: Timetable[], limit = 20): SearchResult[] {
+function searchIslands(text: string, timetables: Timetable[], limit = 20): SearchResult[] {
   return searchLocations({ text, timetables, activeIslandId: timetables[0]?.island.id ?? null, limit });
 }
 
 function searchNames(text: string, stopNames: string[]): string[] {
-  const results = search(text, [buildIsland(stopNames)]);
+  const results = searchIslands(text, [buildIsland(stopNames)]);
   return results.filter(({ availability }) => availability === 'downloaded').map(({ name }) => name);
 }
 
@@ -60,7 +60,7 @@ describe('matching', () => {
   });
 
   it.each(['', '   ', '.*(', '🚌', 'constructor', 'Monte 山'])('finds nothing for "%s"', (text) => {
-    expect(search(text, [buildIsland(['Monte'])])).toEqual([]);
+    expect(searchIslands(text, [buildIsland(['Monte'])])).toEqual([]);
   });
 
   it('refuses text past the length limit', () => {
@@ -71,7 +71,7 @@ describe('matching', () => {
     const pico = buildIsland(['A'], {
       places: [{ id: 'spa', name: 'Termas', kind: 'sight', aliases: ['hot springs'] }],
     });
-    expect(search('hot spr', [pico])[0]).toMatchObject({
+    expect(searchIslands('hot spr', [pico])[0]).toMatchObject({
       name: 'Termas',
       type: 'locality',
       kind: 'sight',
@@ -81,7 +81,7 @@ describe('matching', () => {
 
   it('reports no alias when the name matches as well', () => {
     const pico = buildIsland(['A'], { places: [{ id: 'Madalena', aliases: ['Madalena do Pico'] }] });
-    expect(search('mada', [pico])).toMatchObject([{ name: 'Madalena', alias: null }]);
+    expect(searchIslands('mada', [pico])).toMatchObject([{ name: 'Madalena', alias: null }]);
   });
 });
 
@@ -99,13 +99,13 @@ describe('same-name stops', () => {
     });
 
   it('are one result within 200 m', () => {
-    expect(search('adro', [buildChurchIsland(150)])).toMatchObject([
+    expect(searchIslands('adro', [buildChurchIsland(150)])).toMatchObject([
       { type: 'stop', nearestPlaceName: null },
     ]);
   });
 
   it('are told apart by their nearest place when farther apart', () => {
-    expect(search('adro', [buildChurchIsland(5000)])).toMatchObject([
+    expect(searchIslands('adro', [buildChurchIsland(5000)])).toMatchObject([
       { nearestPlaceName: 'Monte' },
       { nearestPlaceName: 'Piedade' },
     ]);
@@ -128,7 +128,7 @@ describe('ranking', () => {
     const timetable = buildIsland(['Monte'], {
       places: [{ id: 'm', name: 'Monte', kind: 'hamlet', stopIds: ['Monte'] }],
     });
-    expect(search('monte', [timetable], 2).map(({ type }) => type)).toEqual(['locality', 'stop']);
+    expect(searchIslands('monte', [timetable], 2).map(({ type }) => type)).toEqual(['locality', 'stop']);
   });
 
   it('puts the active island first, before limiting', () => {
@@ -142,16 +142,16 @@ describe('ranking', () => {
   });
 
   it('puts a downloaded island before one that is not', () => {
-    const islandIds = search('Ribeirinha', [pico, faial], 3).map(({ islandId }) => islandId);
+    const islandIds = searchIslands('Ribeirinha', [pico, faial], 3).map(({ islandId }) => islandId);
     expect(islandIds).toEqual(['pico', 'faial', 'terceira']);
   });
 
   it('puts a literal match on another island before a typo match on the active one', () => {
-    expect(search('Horta', [pico, faial]).map(({ name }) => name)).toEqual(['Horta', 'Horto']);
+    expect(searchIslands('Horta', [pico, faial]).map(({ name }) => name)).toEqual(['Horta', 'Horto']);
   });
 
   it('reads a trailing island name as the island', () => {
-    expect(search('Ribeirinha, Faial', [pico, faial])).toMatchObject([
+    expect(searchIslands('Ribeirinha, Faial', [pico, faial])).toMatchObject([
       { name: 'Ribeirinha', islandId: 'faial' },
     ]);
   });
@@ -159,7 +159,7 @@ describe('ranking', () => {
 
 describe('islands without a timetable', () => {
   it('offers the Faial download for Horta', () => {
-    expect(search('Horta', [buildIsland(['A'])])[0]).toMatchObject({
+    expect(searchIslands('Horta', [buildIsland(['A'])])[0]).toMatchObject({
       name: 'Horta',
       islandId: 'faial',
       availability: 'notDownloaded',
@@ -171,10 +171,10 @@ describe('islands without a timetable', () => {
     ['Fajã Grande', 'Flores'],
     ['Corvo', 'Corvo'],
   ])('reports %s on %s as not covered', (text, islandName) => {
-    expect(search(text, [])[0]).toMatchObject({ islandName, availability: 'notCovered' });
+    expect(searchIslands(text, [])[0]).toMatchObject({ islandName, availability: 'notCovered' });
   });
 
   it('ignores the bundled places of a downloaded island', () => {
-    expect(search('Madalena', [buildIsland(['A'])])).toEqual([]);
+    expect(searchIslands('Madalena', [buildIsland(['A'])])).toEqual([]);
   });
 });
