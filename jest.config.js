@@ -46,6 +46,7 @@ const reactNativeProject = {
 
 const screenProjects = ['ios', 'android'].map((platform) => ({
   ...createPlatformProject(platform),
+  displayName: platform,
   testMatch: ['<rootDir>/tests/screens/**/*.test.ts?(x)'],
   globalSetup: '<rootDir>/tests/setup/globalSetup.js',
 }));

@@ -18,7 +18,7 @@ test('acceptance 2: Flores cannot be selected', async ({ app, page }) => {
   await floresCard.click();
 
   await expect(floresCard).toContainText('Not covered yet');
-  await expect(page.getByRole('alert')).toHaveText('Carreira has no timetable for Flores yet.');
+  await expect(page.getByRole('alert')).toHaveText('Flores: Not covered yet');
   await expect(page).toHaveURL(/\/islands$/);
 });
 
@@ -95,4 +95,16 @@ test('"arrive by" scrolls the latest departure into view', async ({ app, page })
   await app.open({ islands: ['sao-miguel'], url });
 
   await expect(page.getByText('Latest departure')).toBeInViewport();
+});
+
+test('the Routes tab follows a change of island', async ({ app, page }) => {
+  await app.open({ islands: ['pico', 'faial'], url: '/routes' });
+  await page.getByRole('button', { name: /^Route 2/ }).click();
+  await page.getByRole('tab', { name: 'Plan' }).click();
+  await page.getByRole('button', { name: 'Pico. Change island' }).click();
+  await page.getByRole('button', { name: /^Faial, Farias/ }).click();
+
+  await page.getByRole('tab', { name: 'Routes' }).click();
+
+  await expect(getVisibleText(page, 'Farias · 4 routes')).toBeVisible();
 });

@@ -45,7 +45,7 @@ test('a visitor goes from a route to a stop, saves it and plans from it, offline
   await page.getByRole('button', { name: 'São Mateus', exact: true }).click();
   await expect(page.getByRole('button', { name: /^about 10:29, in 59 minutes/ })).toBeVisible();
 
-  await page.getByRole('button', { name: 'Save this stop' }).click();
+  await page.getByRole('button', { name: /^Save / }).click();
   await expect(page.getByText('São Mateus saved')).toBeVisible();
   await page.getByRole('button', { name: 'Plan from here' }).click();
   await expect(page.getByRole('button', { name: /^From.*São Mateus/ })).toBeVisible();

@@ -5,19 +5,23 @@ import { useFormatters } from '../../lib/i18n/useFormatters';
 import type { DayTrip } from '../../lib/planner/types';
 import { spacing, useIsTextCramped } from '../../lib/theme';
 import { LOCATION_ICONS } from '../plan/locationIcons';
-import { AppText, Icon, IconCircle, TimeSentence, Touchable } from '../ui';
+import { AppText, Icon, IconCircle, TimeRange, Touchable } from '../ui';
 
 export function DayTripRow({ dayTrip, onPress }: { dayTrip: DayTrip; onPress(): void }) {
   const { t } = useTranslation();
-  const { formatDuration, formatSpokenDuration, formatSpokenSentence } = useFormatters();
+  const { formatDuration, formatSpokenDuration, formatSpokenTimeRange } = useFormatters();
   const isCramped = useIsTextCramped();
   const { place, stayMinutes } = dayTrip;
-  const template = `${t('dayTrips.outward')}, ${t('dayTrips.lastReturn')}`;
-  const times = { outward: dayTrip.outwardDeparture, return: dayTrip.returnDeparture };
+  const directions = [
+    { name: t('dayTrips.outward'), departure: dayTrip.outwardDeparture, arrival: dayTrip.outwardArrival },
+    { name: t('dayTrips.lastReturn'), departure: dayTrip.returnDeparture, arrival: dayTrip.returnArrival },
+  ];
   const labelParts = [
     place.name,
     t('dayTrips.stay', { duration: formatSpokenDuration(stayMinutes) }),
-    formatSpokenSentence(template, times),
+    ...directions.map(
+      ({ name, departure, arrival }) => `${name}: ${formatSpokenTimeRange(departure, arrival)}`,
+    ),
   ];
   return (
     <Touchable label={labelParts.join('. ')} onPress={onPress} style={styles.row}>
@@ -27,7 +31,16 @@ export function DayTripRow({ dayTrip, onPress }: { dayTrip: DayTrip; onPress(): 
         <AppText variant="smallStrong" color="success">
           {t('dayTrips.stay', { duration: formatDuration(stayMinutes) })}
         </AppText>
-        <TimeSentence variant="caption" color="onSurfaceMuted" template={template} times={times} />
+        <View style={styles.directions}>
+          {directions.map(({ name, ...times }) => (
+            <View key={name} style={styles.direction}>
+              <AppText variant="caption" color="onSurfaceMuted">
+                {name}
+              </AppText>
+              <TimeRange variant="small" {...times} />
+            </View>
+          ))}
+        </View>
       </View>
       <Icon name="chevron-forward" size={18} color="onSurfaceMuted" />
     </Touchable>
@@ -42,5 +55,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.md,
   },
-  text: { flex: 1, gap: 1 },
+  text: { flex: 1 },
+  directions: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm, marginTop: spacing.xs },
+  direction: { minWidth: 112, maxWidth: '100%' },
 });

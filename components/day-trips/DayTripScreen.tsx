@@ -2,20 +2,24 @@ import { useRouter } from 'expo-router';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useAzoresToday } from '../../lib/clock/useAzoresNow';
 import { useFormatters } from '../../lib/i18n/useFormatters';
 import { createItineraryLink, createResultsLink } from '../../lib/navigation/links';
 import { describeItinerary, planDayTrip } from '../../lib/planner';
 import type { DayTripQuery, PlanQuery } from '../../lib/planner/types';
+import { resolveVisibleDate } from '../../lib/timetable/calendar';
 import { formatClockTime } from '../../lib/timetable/clockTime';
 import type { LocationRef } from '../../lib/timetable/locationRef';
 import { resolveLocation } from '../../lib/timetable/resolveLocation';
 import type { Timetable } from '../../lib/timetable/timetable';
 import { TimetableGate } from '../islands/TimetableGate';
+import { DistantStopNotices } from '../itinerary/DistantStopNotices';
 import { WithdrawnTripScreen, type PlannedItinerary } from '../itinerary/ItineraryGate';
 import { ItineraryTimeline } from '../itinerary/ItineraryTimeline';
 import { SaveTripButton } from '../itinerary/SaveTripButton';
 import { TransferAdvice } from '../itinerary/TransferAdvice';
 import { ItineraryCard } from '../results/ItineraryCard';
+import { useDateSubtitle } from '../results/useDateSubtitle';
 import {
   Button,
   Footnote,
@@ -32,13 +36,10 @@ interface DayTripScreenProps {
   destination: LocationRef;
 }
 
-function ItinerarySection({
-  title,
-  isReturn,
-  ...planned
-}: PlannedItinerary & { title: string; isReturn: boolean }) {
+function ItinerarySection({ title, ...planned }: PlannedItinerary & { title: string }) {
   const router = useRouter();
-  const { timetable, query, itinerary } = planned;
+  const { timetable, query, itinerary, isReturn } = planned;
+  const detail = describeItinerary(timetable, query, itinerary);
   return (
     <>
       <SectionLabel>{title}</SectionLabel>
@@ -47,8 +48,9 @@ function ItinerarySection({
         itinerary={itinerary}
         onPress={() => router.push(createItineraryLink(query, itinerary.id, { isReturn }))}
       />
+      <DistantStopNotices timetable={timetable} query={query} detail={detail} />
       <ItineraryTimeline
-        detail={describeItinerary(timetable, query, itinerary)}
+        detail={detail}
         islandId={timetable.island.id}
         date={query.date}
         renderTransfer={(legIndex) => <TransferAdvice {...planned} legIndex={legIndex} />}
@@ -65,9 +67,16 @@ function DayTripContent({
 }: DayTripScreenProps & { timetable: Timetable; title: string }) {
   const { t } = useTranslation();
   const router = useRouter();
-  const { formatDate, formatDuration } = useFormatters();
-  const { origin, date, backByMinutes } = query;
-  const dayTrip = useMemo(() => planDayTrip(timetable, query, destination), [timetable, query, destination]);
+  const { formatDuration } = useFormatters();
+  const { origin, backByMinutes } = query;
+  const date = resolveVisibleDate(query.date, useAzoresToday(), timetable.island);
+  const dayTrip = useMemo(
+    () => planDayTrip(timetable, { ...query, date }, destination),
+    [timetable, query, date, destination],
+  );
+  const subtitle = useDateSubtitle(timetable, date, [
+    t('dayTrips.stay', { duration: formatDuration(dayTrip?.stayMinutes ?? 0) }),
+  ]);
   const outwardQuery: PlanQuery = {
     origin,
     destination,
@@ -77,7 +86,7 @@ function DayTripContent({
   };
   if (!dayTrip) return <WithdrawnTripScreen timetable={timetable} query={outwardQuery} />;
 
-  const { outwardItinerary, returnItinerary, stayMinutes } = dayTrip;
+  const { outwardItinerary, returnItinerary } = dayTrip;
   const createReturnQuery = (timeMinutes: number): PlanQuery => ({
     ...outwardQuery,
     origin: destination,
@@ -89,6 +98,7 @@ function DayTripContent({
     timetable,
     query: createReturnQuery(returnItinerary.departureMinutes),
     itinerary: returnItinerary,
+    isReturn: true,
   };
   const returnTitle =
     backByMinutes === null
@@ -98,13 +108,10 @@ function DayTripContent({
   return (
     <Screen hasBackButton footer={<SaveTripButton plannedItineraries={[plannedOutward, plannedReturn]} />}>
       <ScreenScrollView>
-        <ScreenTitle
-          title={title}
-          subtitle={`${formatDate(date, 'long')} · ${t('dayTrips.stay', { duration: formatDuration(stayMinutes) })}`}
-        />
+        <ScreenTitle title={title} subtitle={subtitle} />
         <SampleNotice provenance={timetable.provenance} />
-        <ItinerarySection title={t('dayTrips.outwardSection')} isReturn={false} {...plannedOutward} />
-        <ItinerarySection title={returnTitle} isReturn {...plannedReturn} />
+        <ItinerarySection title={t('dayTrips.outwardSection')} {...plannedOutward} />
+        <ItinerarySection title={returnTitle} {...plannedReturn} />
         <Button
           variant="link"
           label={t('dayTrips.allReturns')}

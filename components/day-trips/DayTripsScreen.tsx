@@ -5,19 +5,26 @@ import { SectionList, StyleSheet, View } from 'react-native';
 
 import { useAzoresNow } from '../../lib/clock/useAzoresNow';
 import { createDayTripLink } from '../../lib/navigation/links';
-import { findDayTrips } from '../../lib/planner';
+import { explainMissingStop, findDayTrips } from '../../lib/planner';
 import { spacing } from '../../lib/theme';
-import { addServiceDays, isWithinValidity, type ServiceDate } from '../../lib/timetable/calendar';
-import type { LocationRef } from '../../lib/timetable/locationRef';
+import {
+  addServiceDays,
+  isWithinValidity,
+  resolveVisibleDate,
+  type ServiceDate,
+} from '../../lib/timetable/calendar';
+import { formatLocationKey, type LocationRef } from '../../lib/timetable/locationRef';
 import { resolveLocation } from '../../lib/timetable/resolveLocation';
 import type { Timetable } from '../../lib/timetable/timetable';
 import { TimetableGate } from '../islands/TimetableGate';
+import { NoStopNearbyState } from '../results/NoStopNearbyState';
 import {
   Button,
   EmptyState,
   Footnote,
   NotFoundScreen,
   OutsideValidityState,
+  PastDateNotice,
   RowGroupItem,
   SampleNotice,
   Screen,
@@ -39,7 +46,7 @@ function DayTripList({
   timetable,
   origin,
   originName,
-  date,
+  date: linkDate,
 }: DayTripsScreenProps & { timetable: Timetable; originName: string }) {
   const { t } = useTranslation();
   const router = useRouter();
@@ -47,6 +54,7 @@ function DayTripList({
   const contentStyle = useScreenContentStyle();
   const [backByMinutes, setBackByMinutes] = useState<number | null>(null);
   const { island } = timetable;
+  const date = resolveVisibleDate(linkDate, now.date, island);
   const departAfterMinutes = date === now.date ? now.minutes : 0;
   const query = useMemo(
     () => ({ origin, date, departAfterMinutes, backByMinutes }),
@@ -68,6 +76,7 @@ function DayTripList({
         subtitle={t(date === now.date ? 'dayTrips.subtitleToday' : 'dayTrips.subtitle')}
       />
       <SampleNotice provenance={timetable.provenance} />
+      <PastDateNotice date={date} today={now.date} onShowToday={() => changeDate(now.date)} />
       <DayTripFilters
         query={query}
         originName={originName}
@@ -77,18 +86,31 @@ function DayTripList({
       />
     </View>
   );
-  const emptyState = isWithinValidity(date, island) ? (
-    <EmptyState
-      icon="moon"
-      islandId={island.id}
-      title={t('dayTrips.empty.title')}
-      message={t('dayTrips.empty.message', { origin: originName })}
-    >
-      <Button label={t('results.empty.nextDay')} onPress={() => changeDate(addServiceDays(date, 1))} />
-    </EmptyState>
-  ) : (
-    <OutsideValidityState island={island} date={date} />
-  );
+
+  function renderEmptyState() {
+    if (!isWithinValidity(date, island)) return <OutsideValidityState island={island} date={date} />;
+    const missingStop = explainMissingStop(timetable, origin, 'origin');
+    if (missingStop) {
+      return (
+        <NoStopNearbyState
+          timetable={timetable}
+          location={origin}
+          result={missingStop}
+          onSelectStop={(stop) => router.setParams({ from: formatLocationKey(stop) })}
+        />
+      );
+    }
+    return (
+      <EmptyState
+        icon="moon"
+        islandId={island.id}
+        title={t('dayTrips.empty.title')}
+        message={t('dayTrips.empty.message', { origin: originName })}
+      >
+        <Button label={t('results.empty.nextDay')} onPress={() => changeDate(addServiceDays(date, 1))} />
+      </EmptyState>
+    );
+  }
 
   return (
     <Screen hasBackButton>
@@ -99,8 +121,12 @@ function DayTripList({
         initialNumToRender={16}
         contentContainerStyle={contentStyle}
         ListHeaderComponent={header}
-        ListEmptyComponent={emptyState}
-        ListFooterComponent={sections.length > 0 ? <Footnote>{t('common.timeLegend')}</Footnote> : null}
+        ListEmptyComponent={renderEmptyState()}
+        ListFooterComponent={
+          sections.length > 0 ? (
+            <Footnote>{`${t('common.azoresTime')}. ${t('common.timeLegend')}`}</Footnote>
+          ) : null
+        }
         ListFooterComponentStyle={styles.spaced}
         renderSectionHeader={({ section }) => (
           <View style={styles.spaced}>

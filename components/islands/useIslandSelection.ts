@@ -25,13 +25,13 @@ export function useIslandSelection() {
   const navigation = useNavigation();
   const showToast = useShowToast();
   const { activeIslandId, updateSettings } = useSettings();
-  const { updateForm } = usePlanForm();
+  const { resetForm } = usePlanForm();
   const { downloadIsland } = useIslandDownload();
   const [connectionFailure, setConnectionFailure] = useState<ConnectionFailure | null>(null);
   const latestIslandIdRef = useRef<string | null>(null);
 
   function activateIsland(islandId: string) {
-    if (islandId !== activeIslandId) updateForm({ origin: null, destination: null, date: null });
+    if (islandId !== activeIslandId) resetForm();
     void updateSettings({ activeIslandId: islandId });
     router.dismissTo('/');
   }

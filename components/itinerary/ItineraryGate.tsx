@@ -2,10 +2,11 @@ import { useRouter } from 'expo-router';
 import { useMemo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useAzoresToday } from '../../lib/clock/useAzoresNow';
 import { createResultsLink } from '../../lib/navigation/links';
 import { findItinerary } from '../../lib/planner';
 import type { Itinerary, PlanQuery } from '../../lib/planner/types';
-import { isWithinValidity } from '../../lib/timetable/calendar';
+import { isWithinValidity, resolveVisibleDate } from '../../lib/timetable/calendar';
 import { resolveLocation } from '../../lib/timetable/resolveLocation';
 import type { Timetable } from '../../lib/timetable/timetable';
 import { TimetableGate } from '../islands/TimetableGate';
@@ -15,6 +16,8 @@ export interface PlannedItinerary {
   timetable: Timetable;
   query: PlanQuery;
   itinerary: Itinerary;
+  /** The way back of a trip, for which no further return is offered. */
+  isReturn?: boolean;
 }
 
 interface ItineraryGateProps {
@@ -24,7 +27,7 @@ interface ItineraryGateProps {
 }
 
 /** Shown when `query` no longer has the itinerary that a link names. */
-export function WithdrawnTripScreen({ timetable, query }: Omit<PlannedItinerary, 'itinerary'>) {
+export function WithdrawnTripScreen({ timetable, query }: Pick<PlannedItinerary, 'timetable' | 'query'>) {
   const { t } = useTranslation();
   const router = useRouter();
   return (
@@ -56,14 +59,15 @@ function ItineraryLookup({
   itineraryId,
   children,
 }: ItineraryGateProps & { timetable: Timetable }) {
+  const date = resolveVisibleDate(query.date, useAzoresToday(), timetable.island);
   const itinerary = useMemo(
-    () => findItinerary(timetable, query, itineraryId),
-    [timetable, query, itineraryId],
+    () => findItinerary(timetable, { ...query, date }, itineraryId),
+    [timetable, query, date, itineraryId],
   );
   return itinerary ? (
     children({ timetable, query, itinerary })
   ) : (
-    <WithdrawnTripScreen timetable={timetable} query={query} />
+    <WithdrawnTripScreen timetable={timetable} query={{ ...query, date }} />
   );
 }
 

@@ -3,7 +3,6 @@ import { useCallback, useMemo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Share, StyleSheet } from 'react-native';
 
-import { useAzoresToday } from '../../lib/clock/useAzoresNow';
 import { useFormatters } from '../../lib/i18n/useFormatters';
 import { createDriverCardLink, createItineraryMapLink } from '../../lib/navigation/links';
 import {
@@ -12,11 +11,12 @@ import {
   isWithinWalk,
   selectCatchableReturns,
 } from '../../lib/planner';
-import { getDurationMinutes, hasBusLeg } from '../../lib/planner/itineraryTimes';
+import { getDurationMinutes, hasBusLeg, isWholeDayQuery } from '../../lib/planner/itineraryTimes';
 import type { ItineraryDetail } from '../../lib/planner/types';
 import { formatPairTitle } from '../results/formatPairTitle';
 import { formatTransferSummary } from '../results/formatTransferSummary';
 import { ReturnCard } from '../results/ReturnCard';
+import { useDateSubtitle } from '../results/useDateSubtitle';
 import { useDeferredResult } from '../results/useDeferredResult';
 import {
   Button,
@@ -30,8 +30,8 @@ import {
   ScreenTitle,
   SectionLabel,
   useShowToast,
-  ValidityNotice,
 } from '../ui';
+import { DistantStopNotices } from './DistantStopNotices';
 import { formatShareText } from './formatShareText';
 import type { PlannedItinerary } from './ItineraryGate';
 import { ItineraryTimeline } from './ItineraryTimeline';
@@ -85,24 +85,20 @@ interface ItineraryViewProps extends PlannedItinerary {
   /** Shown above the timeline. */
   notice?: ReactNode;
   isSaved?: boolean;
-  /** The way back of a trip, for which no further return is offered. */
-  isReturn?: boolean;
 }
 
-export function ItineraryView({ title, notice, isSaved, isReturn, ...planned }: ItineraryViewProps) {
-  const { timetable, query, itinerary } = planned;
+export function ItineraryView({ title, notice, isSaved, ...planned }: ItineraryViewProps) {
+  const { timetable, query, itinerary, isReturn } = planned;
   const { island, provenance } = timetable;
   const { t } = useTranslation();
   const router = useRouter();
   const formatters = useFormatters();
   const showToast = useShowToast();
-  const today = useAzoresToday();
   const detail = useMemo(() => describeItinerary(timetable, query, itinerary), [timetable, query, itinerary]);
-  const subtitleParts = [
-    formatters.formatDate(query.date, 'long'),
+  const subtitle = useDateSubtitle(timetable, query.date, [
     formatters.formatDuration(getDurationMinutes(itinerary)),
     formatTransferSummary(itinerary, t),
-  ];
+  ]);
 
   function shareItinerary() {
     const message = formatShareText(
@@ -135,15 +131,16 @@ export function ItineraryView({ title, notice, isSaved, isReturn, ...planned }: 
       <ScreenScrollView>
         <ScreenTitle
           title={title ?? formatPairTitle(detail.originName, detail.destinationName, t)}
-          subtitle={subtitleParts.join(' · ')}
+          subtitle={subtitle}
         />
         <SampleNotice provenance={provenance} />
-        {today > island.validTo && <ValidityNotice validity={island} today={today} />}
         {notice}
+        <DistantStopNotices timetable={timetable} query={query} detail={detail} />
         <ItineraryTimeline
           detail={detail}
           islandId={island.id}
           date={query.date}
+          areTimesHidden={!hasBusLeg(itinerary) && isWholeDayQuery(query)}
           renderTransfer={(legIndex) => <TransferAdvice {...planned} legIndex={legIndex} />}
         />
         {hasBusLeg(itinerary) && (

@@ -11,12 +11,13 @@ export function useSaveTrips(plannedItineraries: readonly PlannedItinerary[]) {
   const { t } = useTranslation();
   const showToast = useShowToast();
   const { findSavedTrip, saveTrip } = useSavedTrips();
-  const trips = plannedItineraries.map(({ timetable, query, itinerary }) => {
+  const trips = plannedItineraries.map(({ timetable, query, itinerary, isReturn }) => {
     const detail = describeItinerary(timetable, query, itinerary);
     return {
       timetable,
       query,
       detail,
+      isReturn,
       label: t('common.fromTo', { origin: detail.originName, destination: detail.destinationName }),
     };
   });

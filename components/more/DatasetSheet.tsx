@@ -5,10 +5,11 @@ import { StyleSheet, View } from 'react-native';
 import { useIslandDownload } from '../../lib/datasets';
 import type { InstalledDataset } from '../../lib/datasets/datasetFiles';
 import { useFormatters } from '../../lib/i18n/useFormatters';
+import { usePlanForm } from '../../lib/plan-form/PlanFormProvider';
 import { spacing, useIsTextCramped } from '../../lib/theme';
 import { AlertText, AppText, BottomSheet, Button, Divider, SampleNotice, useShowToast } from '../ui';
 
-function DetailRow({ name, value, note }: { name: string; value: string; note?: string }) {
+function DetailRow({ name, value, note }: { name: string; value?: string; note?: string }) {
   const isTextCramped = useIsTextCramped();
   return (
     <View accessible style={!isTextCramped && styles.row}>
@@ -16,9 +17,9 @@ function DetailRow({ name, value, note }: { name: string; value: string; note?: 
         {name}
       </AppText>
       <View style={!isTextCramped && styles.value}>
-        <AppText variant="smallMedium">{value}</AppText>
+        {value !== undefined && <AppText variant="smallMedium">{value}</AppText>}
         {note !== undefined && (
-          <AppText variant="caption" color="onSurfaceMuted">
+          <AppText variant="small" color="onSurfaceMuted">
             {note}
           </AppText>
         )}
@@ -44,7 +45,7 @@ function DatasetDetails({ dataset }: { dataset: InstalledDataset }) {
       />
       <DetailRow name={t('more.details.content')} value={`${routeCount} · ${stopCount}`} />
       <Divider />
-      <DetailRow name={t('more.details.source')} value={source} />
+      <DetailRow name={t('more.details.source')} note={source} />
       {checkedOn !== undefined && (
         <DetailRow name={t('more.details.checkedOn')} value={formatDate(checkedOn, 'full')} />
       )}
@@ -64,6 +65,7 @@ interface DatasetSheetProps {
 export function DatasetSheet({ islandName, dataset, onClose }: DatasetSheetProps) {
   const { t } = useTranslation();
   const { removeIsland } = useIslandDownload();
+  const { form, resetForm } = usePlanForm();
   const showToast = useShowToast();
   const [isConfirming, setIsConfirming] = useState(false);
 
@@ -71,6 +73,8 @@ export function DatasetSheet({ islandName, dataset, onClose }: DatasetSheetProps
     onClose();
     try {
       await removeIsland(dataset.id);
+      if ([form.origin, form.destination].some((location) => location?.ref.islandId === dataset.id))
+        resetForm();
       showToast({ message: t('more.removal.done', { island: islandName }) });
     } catch {
       showToast({ message: t('more.removal.failed'), isError: true });

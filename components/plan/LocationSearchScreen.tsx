@@ -19,6 +19,7 @@ import {
   ScreenScrollView,
   SearchField,
   SectionLabel,
+  ToastProvider,
   useGoBack,
 } from '../ui';
 import { DownloadOffers } from './DownloadOffers';
@@ -43,7 +44,9 @@ function SearchResults({ text, onSelect }: { text: string; onSelect(location: Na
   const offers = knownPlaces
     .filter((place) => place.availability === 'notDownloaded')
     .slice(0, MAX_DOWNLOAD_OFFER_COUNT);
-  const uncoveredPlace = knownPlaces.find((place) => place.availability === 'notCovered');
+  const uncoveredPlace = knownPlaces.find(
+    (place) => place.availability === 'notCovered' && (options.length === 0 || place.alias === null),
+  );
   if (isLoading && options.length === 0) return <ListSkeleton />;
   return (
     <>
@@ -104,11 +107,14 @@ export function LocationSearchScreen({ target }: { target: SearchTarget }) {
           onChangeText={setText}
         />
       </View>
-      <KeyboardFrame>
-        <ScreenScrollView automaticallyAdjustKeyboardInsets keyboardDismissMode="on-drag">
-          <SearchResults text={deferredText} onSelect={selectLocation} />
-        </ScreenScrollView>
-      </KeyboardFrame>
+      {/* The app's own toasts are drawn behind an iOS modal. */}
+      <ToastProvider>
+        <KeyboardFrame>
+          <ScreenScrollView automaticallyAdjustKeyboardInsets keyboardDismissMode="on-drag">
+            <SearchResults text={deferredText} onSelect={selectLocation} />
+          </ScreenScrollView>
+        </KeyboardFrame>
+      </ToastProvider>
     </SafeAreaView>
   );
 }

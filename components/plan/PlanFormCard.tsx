@@ -18,7 +18,7 @@ export function PlanFormCard({ actions }: { actions: PlanActions }) {
   const { t } = useTranslation();
   const { clock } = useDependencies();
   const { form, updateForm } = usePlanForm();
-  const { now, schedule, validity, openSearch, submitForm } = actions;
+  const { now, schedule, timetable, openSearch, submitForm } = actions;
   const hasCustomSchedule = form.date !== null || form.timeMinutes !== null;
   return (
     <Card style={styles.card}>
@@ -50,7 +50,7 @@ export function PlanFormCard({ actions }: { actions: PlanActions }) {
         <DateField
           isInset
           date={schedule.date}
-          validity={validity}
+          validity={timetable.island}
           onChange={(date) => updateForm({ date })}
           style={styles.dateField}
         />

@@ -10,8 +10,9 @@ import { isSameLocation } from '../../lib/timetable/locationRef';
 import type { Timetable } from '../../lib/timetable/timetable';
 import { TimetableGate } from '../islands/TimetableGate';
 import { TodayTripCard } from '../saved/TodayTripCard';
-import { HeroScrollView, ListRow, RowGroup, SectionLabel } from '../ui';
+import { HeroScrollView, SectionLabel } from '../ui';
 import { LocationOptionList } from './LocationOptionList';
+import { OriginShortcuts } from './OriginShortcuts';
 import { PlanFormCard } from './PlanFormCard';
 import { HERO_OVERLAP, PlanHero } from './PlanHero';
 import { RecentSearches } from './RecentSearches';
@@ -42,16 +43,7 @@ function PlanContent({ timetable }: { timetable: Timetable }) {
       <View style={styles.content}>
         <PlanFormCard actions={actions} />
         <TodayTripCard />
-        <RowGroup>
-          <ListRow
-            icon="sunny"
-            title={t('plan.dayTrips')}
-            subtitle={
-              form.origin ? t('plan.dayTripsFrom', { origin: form.origin.name }) : t('plan.dayTripsHint')
-            }
-            onPress={actions.openDayTrips}
-          />
-        </RowGroup>
+        <OriginShortcuts timetable={actions.timetable} date={actions.schedule.date} />
         <RecentSearches timetable={timetable} onSelect={actions.repeatSearch} />
         <SectionLabel>{t('plan.suggestions')}</SectionLabel>
         <LocationOptionList options={suggestions} onSelect={selectSuggestion} />

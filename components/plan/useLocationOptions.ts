@@ -15,6 +15,7 @@ import {
 } from '../../lib/search';
 import { useSettings } from '../../lib/settings/useSettings';
 import { isSameLocation } from '../../lib/timetable/locationRef';
+import { resolveLocation } from '../../lib/timetable/resolveLocation';
 import type { IconName } from '../ui';
 import { LOCATION_ICONS } from './locationIcons';
 
@@ -75,7 +76,12 @@ export function useLocationOptions(searchText: string, limit: number) {
           location: { ref: location, name: place.name },
           title: place.label,
           subtitle: subtitleParts.filter(Boolean).join(' · '),
-          icon: 'star',
+          icon: LOCATION_ICONS[
+            resolveLocation(
+              timetables.find(({ island }) => island.id === place.islandId)!,
+              location,
+            )!.kind
+          ],
         };
       });
 

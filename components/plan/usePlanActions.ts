@@ -2,7 +2,7 @@ import { useRouter } from 'expo-router';
 
 import { useAzoresNow } from '../../lib/clock/useAzoresNow';
 import { useTimetable } from '../../lib/datasets';
-import { createDayTripsLink, createResultsLink, createSearchLink } from '../../lib/navigation/links';
+import { createResultsLink, createSearchLink } from '../../lib/navigation/links';
 import { usePlanForm, type NamedLocation } from '../../lib/plan-form/PlanFormProvider';
 import { resolveSchedule } from '../../lib/plan-form/resolveSchedule';
 import { useRecentSearches } from '../../lib/saved-items';
@@ -59,23 +59,13 @@ export function usePlanActions(activeTimetable: Timetable) {
     updateForm(form.destination && !form.origin ? { origin: location } : { destination: location });
   }
 
-  function openDayTrips() {
-    const { date } = schedule;
-    router.push(
-      form.origin
-        ? createDayTripsLink(form.origin.ref, date)
-        : createSearchLink({ field: 'dayTripOrigin', date }),
-    );
-  }
-
   return {
     now,
     schedule,
-    validity: timetable.island,
+    timetable,
     openSearch,
     submitForm,
     repeatSearch,
     applySuggestion,
-    openDayTrips,
   };
 }

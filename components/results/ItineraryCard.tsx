@@ -24,10 +24,19 @@ interface ItineraryCardProps extends Pick<ViewProps, 'onLayout'> {
   itinerary: Itinerary;
   /** The card adds `estimated` by itself. */
   badges?: readonly ItineraryBadge[];
+  /** For a walk that can start at any time. */
+  isUntimed?: boolean;
   onPress(): void;
 }
 
-export function ItineraryCard({ timetable, itinerary, badges = [], onPress, onLayout }: ItineraryCardProps) {
+export function ItineraryCard({
+  timetable,
+  itinerary,
+  badges = [],
+  isUntimed,
+  onPress,
+  onLayout,
+}: ItineraryCardProps) {
   const { t } = useTranslation();
   const { formatDuration, formatSpokenDuration, formatSpokenTimeRange } = useFormatters();
   const departure = getDepartureTime(itinerary);
@@ -40,7 +49,7 @@ export function ItineraryCard({ timetable, itinerary, badges = [], onPress, onLa
     .filter((leg) => leg.type !== 'transfer')
     .map((leg) => (leg.type === 'bus' ? timetable.routeById.get(leg.routeId)! : null));
   const labelParts = [
-    formatSpokenTimeRange(departure, arrival),
+    isUntimed ? t('plan.anyTime') : formatSpokenTimeRange(departure, arrival),
     formatSpokenDuration(durationMinutes),
     ...routes.flatMap((route) => (route ? t('results.spokenRoute', { route: route.shortName }) : [])),
     transferSummary,
@@ -56,12 +65,16 @@ export function ItineraryCard({ timetable, itinerary, badges = [], onPress, onLa
       style={styles.card}
     >
       <View style={styles.row}>
-        <TimeRange
-          variant="headline"
-          color={badges.includes('departed') ? 'onSurfaceMuted' : 'onSurface'}
-          departure={departure}
-          arrival={arrival}
-        />
+        {isUntimed ? (
+          <AppText variant="headline">{t('plan.anyTime')}</AppText>
+        ) : (
+          <TimeRange
+            variant="headline"
+            color={badges.includes('departed') ? 'onSurfaceMuted' : 'onSurface'}
+            departure={departure}
+            arrival={arrival}
+          />
+        )}
         <AppText variant="bodyStrong">{formatDuration(durationMinutes)}</AppText>
       </View>
       <View style={styles.row}>

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import type { LayoutChangeEvent, LayoutRectangle } from 'react-native';
 
 import { createItineraryLink } from '../../lib/navigation/links';
+import { hasBusLeg, isWholeDayQuery } from '../../lib/planner/itineraryTimes';
 import { getDayOffset } from '../../lib/timetable/clockTime';
 import { Button, Footnote } from '../ui';
 import { ItineraryCard } from './ItineraryCard';
@@ -48,6 +49,7 @@ export function ItineraryList({ onLatestLayout, ...input }: ItineraryListProps) 
           key={itinerary.id}
           timetable={timetable}
           itinerary={itinerary}
+          isUntimed={!hasBusLeg(itinerary) && isWholeDayQuery(query)}
           badges={listBadges(itinerary)}
           onPress={() => router.push(createItineraryLink(query, itinerary.id, { isReturn }))}
           onLayout={itinerary === latestItinerary ? reportLatestLayout : undefined}
@@ -57,7 +59,12 @@ export function ItineraryList({ onLatestLayout, ...input }: ItineraryListProps) 
         <Button variant="link" isCompact icon="chevron-down" label={t('results.later')} onPress={showLater} />
       )}
       {returnItineraries && (
-        <ReturnCard timetable={timetable} query={query} returnItineraries={returnItineraries} />
+        <ReturnCard
+          timetable={timetable}
+          query={query}
+          returnItineraries={returnItineraries}
+          isUnreachable={visibleItineraries.every((itinerary) => listBadges(itinerary).includes('noReturn'))}
+        />
       )}
       <Footnote>
         {hasDayMarker ? `${t('common.timeLegend')} ${t('results.dayMarkerLegend')}` : t('common.timeLegend')}

@@ -62,7 +62,11 @@ export function NoBusState({ onSelectDate, ...messageProps }: NoBusStateProps) {
       title={isNoneOnDate ? t('results.empty.noneOnDate') : timeTitle}
       message={<NoBusMessage {...messageProps} />}
     >
-      <Button label={t('results.empty.nextDay')} onPress={() => onSelectDate(nextDay)} />
+      <Button
+        label={t('results.empty.nextDay')}
+        isDisabled={nextDay > timetable.island.validTo}
+        onPress={() => onSelectDate(nextDay)}
+      />
       <Button
         variant="secondary"
         label={t('results.empty.pickDayType')}

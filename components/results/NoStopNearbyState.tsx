@@ -1,23 +1,24 @@
 import { useTranslation } from 'react-i18next';
 
 import { useFormatters } from '../../lib/i18n/useFormatters';
-import type { PlanQuery, PlanResult } from '../../lib/planner/types';
+import type { PlanResult } from '../../lib/planner/types';
+import type { LocationRef } from '../../lib/timetable/locationRef';
 import { resolveLocation } from '../../lib/timetable/resolveLocation';
 import type { Timetable } from '../../lib/timetable/timetable';
 import { Button, EmptyState } from '../ui';
 
 interface NoStopNearbyStateProps {
   timetable: Timetable;
-  query: PlanQuery;
+  location: LocationRef;
   result: Extract<PlanResult, { status: 'noStopNearby' }>;
-  onChangeQuery(changes: Partial<PlanQuery>): void;
+  onSelectStop(stop: LocationRef): void;
 }
 
-export function NoStopNearbyState({ timetable, query, result, onChangeQuery }: NoStopNearbyStateProps) {
+export function NoStopNearbyState({ timetable, location, result, onSelectStop }: NoStopNearbyStateProps) {
   const { t } = useTranslation();
   const { formatDistance } = useFormatters();
   const { endpoint, nearestStop, distanceMeters } = result;
-  const { name, isPositionEstimated } = resolveLocation(timetable, query[endpoint])!;
+  const { name, isPositionEstimated } = resolveLocation(timetable, location)!;
   const values = { name, stop: nearestStop.name, distance: formatDistance(distanceMeters) };
   const islandId = timetable.island.id;
   return (
@@ -32,7 +33,7 @@ export function NoStopNearbyState({ timetable, query, result, onChangeQuery }: N
     >
       <Button
         label={t(`results.noStop.${endpoint}`, values)}
-        onPress={() => onChangeQuery({ [endpoint]: { islandId, type: 'stop', id: nearestStop.id } })}
+        onPress={() => onSelectStop({ islandId, type: 'stop', id: nearestStop.id })}
       />
     </EmptyState>
   );

@@ -4,14 +4,13 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View, type LayoutRectangle, type ScrollView } from 'react-native';
 
 import { useAzoresToday } from '../../lib/clock/useAzoresNow';
-import { useDependencies } from '../../lib/dependencies/appDependencies';
-import { useFormatters } from '../../lib/i18n/useFormatters';
 import { formatResultsParams } from '../../lib/navigation/links';
 import { planTrip } from '../../lib/planner';
+import { hasBusLeg, isWholeDayQuery } from '../../lib/planner/itineraryTimes';
 import type { PlanQuery } from '../../lib/planner/types';
 import { spacing } from '../../lib/theme';
-import { isDeviceOnAzoresTime, isWithinValidity, type ServiceDate } from '../../lib/timetable/calendar';
-import { formatClockTime, MINUTES_PER_DAY } from '../../lib/timetable/clockTime';
+import { isWithinValidity, resolveVisibleDate, type ServiceDate } from '../../lib/timetable/calendar';
+import { formatClockTime } from '../../lib/timetable/clockTime';
 import { formatLocationKey } from '../../lib/timetable/locationRef';
 import { resolveLocation } from '../../lib/timetable/resolveLocation';
 import type { Timetable } from '../../lib/timetable/timetable';
@@ -22,16 +21,19 @@ import {
   IconButton,
   NotFoundScreen,
   OutsideValidityState,
+  PastDateNotice,
   SampleNotice,
   Screen,
   ScreenScrollView,
   ScreenTitle,
+  UpdatesLinkButton,
   ValidityNotice,
 } from '../ui';
 import { formatPairTitle } from './formatPairTitle';
 import { ItineraryList } from './ItineraryList';
 import { NoBusState } from './NoBusState';
 import { NoStopNearbyState } from './NoStopNearbyState';
+import { useDateSubtitle } from './useDateSubtitle';
 import { WeekStrip } from './WeekStrip';
 
 interface ResultsScreenProps {
@@ -39,23 +41,10 @@ interface ResultsScreenProps {
   isReturn: boolean;
 }
 
-function useQuerySummary({ date, timeMinutes, mode }: PlanQuery): string {
-  const { t } = useTranslation();
-  const { formatDate } = useFormatters();
-  const { clock } = useDependencies();
-  const isWholeDay = timeMinutes === (mode === 'departAfter' ? 0 : MINUTES_PER_DAY - 1);
-  const parts = [
-    formatDate(date, 'long'),
-    isWholeDay ? t('results.when.allDay') : t(`results.when.${mode}`, { time: formatClockTime(timeMinutes) }),
-  ];
-  if (!isDeviceOnAzoresTime(clock.getEpochMilliseconds())) parts.push(t('common.azoresTime'));
-  return parts.join(' · ');
-}
-
 function Results({
   timetable,
   title,
-  query,
+  query: linkQuery,
   isReturn,
 }: ResultsScreenProps & { timetable: Timetable; title: string }) {
   const { t } = useTranslation();
@@ -63,7 +52,15 @@ function Results({
   const today = useAzoresToday();
   const windowHeight = useWindowDimensions().height;
   const scrollViewRef = useRef<ScrollView>(null);
-  const summary = useQuerySummary(query);
+  const query = useMemo(
+    () => ({ ...linkQuery, date: resolveVisibleDate(linkQuery.date, today, timetable.island) }),
+    [linkQuery, today, timetable],
+  );
+  const summary = useDateSubtitle(timetable, query.date, [
+    isWholeDayQuery(query)
+      ? t('results.when.allDay')
+      : t(`results.when.${query.mode}`, { time: formatClockTime(query.timeMinutes) }),
+  ]);
   const result = useMemo(() => planTrip(timetable, query), [timetable, query]);
   const { status } = result;
   const hasTimes = status === 'ok' || status === 'noneAtThisTime' || status === 'noneOnDate';
@@ -98,7 +95,10 @@ function Results({
             {today >= timetable.island.validFrom && (
               <ValidityNotice validity={timetable.island} today={today} />
             )}
-            <WeekStrip key={pairKey} timetable={timetable} query={query} onSelectDate={showWholeDay} />
+            <PastDateNotice date={query.date} today={today} onShowToday={() => showWholeDay(today)} />
+            {result.itineraries.every(hasBusLeg) && (
+              <WeekStrip key={pairKey} timetable={timetable} query={query} onSelectDate={showWholeDay} />
+            )}
           </>
         )}
         {status === 'ok' && (
@@ -117,21 +117,17 @@ function Results({
         {status === 'noStopNearby' && (
           <NoStopNearbyState
             timetable={timetable}
-            query={query}
+            location={query[result.endpoint]}
             result={result}
-            onChangeQuery={changeQuery}
+            onSelectStop={(stop) => changeQuery({ [result.endpoint]: stop })}
           />
         )}
         {status === 'outsideValidity' && (
           <OutsideValidityState island={timetable.island} date={query.date}>
             {isWithinValidity(today, timetable.island) && (
-              <Button label={t('results.showToday')} onPress={() => showWholeDay(today)} />
+              <Button label={t('common.showToday')} onPress={() => showWholeDay(today)} />
             )}
-            <Button
-              variant="secondary"
-              label={t('results.openUpdates')}
-              onPress={() => router.dismissTo('/more')}
-            />
+            <UpdatesLinkButton />
           </OutsideValidityState>
         )}
         {(status === 'differentIslands' || status === 'samePlace') && (

@@ -2,83 +2,46 @@ import { useRouter } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { useAzoresNow } from '../../lib/clock/useAzoresNow';
 import { useFormatters } from '../../lib/i18n/useFormatters';
 import { createResultsLink } from '../../lib/navigation/links';
-import { getArrivalTime, getDepartureTime } from '../../lib/planner/itineraryTimes';
-import type { DayQuery, Itinerary } from '../../lib/planner/types';
+import type { PlanQuery } from '../../lib/planner/types';
 import { spacing, useIsTextCramped } from '../../lib/theme';
 import { resolveLocation } from '../../lib/timetable/resolveLocation';
-import type { Timetable } from '../../lib/timetable/timetable';
 import { AppText, Icon, IconCircle, Notice, TimeSentence, TouchableCard } from '../ui';
+import { describeReturns, type ReturnOptions } from './describeReturns';
 
-interface ReturnCardProps {
-  timetable: Timetable;
-  /** The outward query. */
-  query: DayQuery;
-  /** In departure order. */
-  returnItineraries: readonly Itinerary[];
-  /** When set, `returnItineraries` are those that leave after its arrival. */
-  outwardItinerary?: Itinerary;
-}
-
-export function ReturnCard({ timetable, query, returnItineraries, outwardItinerary }: ReturnCardProps) {
+export function ReturnCard(options: ReturnOptions) {
+  const { timetable, query, returnItineraries, outwardItinerary } = options;
   const { t } = useTranslation();
   const router = useRouter();
-  const { formatDuration, formatSpokenDuration, formatSpokenSentence } = useFormatters();
+  const now = useAzoresNow();
   const isCramped = useIsTextCramped();
-  const originName = resolveLocation(timetable, query.origin)!.name;
-  const destinationName = resolveLocation(timetable, query.destination)!.name;
-  const [last, previous] = returnItineraries.slice(-2).reverse();
-  if (!last) {
+  const { formatDuration, formatSpokenDuration, formatSpokenSentence } = useFormatters();
+
+  if (returnItineraries.length === 0) {
+    const origin = resolveLocation(timetable, query.origin)!.name;
     const message = t(outwardItinerary ? 'results.return.noneAfterArrival' : 'results.return.noneOnDate', {
-      origin: originName,
+      origin,
     });
     return <Notice icon="moon" title={t('results.return.none')} message={message} />;
   }
 
-  const times = {
-    time: getDepartureTime(last),
-    arrival: getArrivalTime(last),
-    ...(previous && { previous: getDepartureTime(previous) }),
+  const { title, detail, times } = describeReturns(options, now, t, formatDuration);
+  const spokenDetail = describeReturns(options, now, t, formatSpokenDuration).detail;
+  const returnQuery: PlanQuery = {
+    origin: query.destination,
+    destination: query.origin,
+    date: query.date,
+    timeMinutes: outwardItinerary?.arrivalMinutes ?? 0,
+    mode: 'departAfter',
   };
-  const title = t(last.legs[0].type === 'walk' ? 'results.return.lastAfterWalk' : 'results.return.last');
-  const formatDetail = (formatMinutes: (minutes: number) => string) =>
-    [
-      outwardItinerary &&
-        t('results.return.stay', {
-          destination: destinationName,
-          duration: formatMinutes(last.departureMinutes - outwardItinerary.arrivalMinutes),
-        }),
-      t('results.return.arrival', { origin: originName }),
-      previous && t('results.return.previous'),
-    ]
-      .filter(Boolean)
-      .join(' ');
-
-  function openReturns() {
-    const timeMinutes = outwardItinerary?.arrivalMinutes ?? 0;
-    router.push(
-      createResultsLink(
-        {
-          origin: query.destination,
-          destination: query.origin,
-          date: query.date,
-          timeMinutes,
-          mode: 'departAfter',
-        },
-        { isReturn: true },
-      ),
-    );
-  }
 
   return (
     <TouchableCard
       isHero
-      label={formatSpokenSentence(
-        `${t('results.return.eyebrow')}: ${title}. ${formatDetail(formatSpokenDuration)}`,
-        times,
-      )}
-      onPress={openReturns}
+      label={formatSpokenSentence(`${t('results.return.eyebrow')}: ${title}. ${spokenDetail}`, times)}
+      onPress={() => router.push(createResultsLink(returnQuery, { isReturn: true }))}
       style={styles.card}
     >
       <View style={styles.header}>
@@ -91,12 +54,7 @@ export function ReturnCard({ timetable, query, returnItineraries, outwardItinera
         </View>
         <Icon name="chevron-forward" size={18} color="onHero" />
       </View>
-      <TimeSentence
-        variant="small"
-        color="onHeroMuted"
-        template={formatDetail(formatDuration)}
-        times={times}
-      />
+      <TimeSentence variant="small" color="onHeroMuted" template={detail} times={times} />
     </TouchableCard>
   );
 }

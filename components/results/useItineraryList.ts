@@ -8,8 +8,9 @@ import {
   MAX_ITINERARY_COUNT,
   selectCatchableReturns,
 } from '../../lib/planner';
-import { hasBusLeg } from '../../lib/planner/itineraryTimes';
+import { getBoardingTime, hasBusLeg } from '../../lib/planner/itineraryTimes';
 import type { Itinerary, PlanQuery } from '../../lib/planner/types';
+import { countMinutesUntil } from '../../lib/timetable/calendar';
 import type { Timetable } from '../../lib/timetable/timetable';
 import type { ItineraryBadge } from './ItineraryCard';
 import { useDeferredResult } from './useDeferredResult';
@@ -65,14 +66,14 @@ export function useItineraryList(input: ItineraryListInput) {
     ...later.slice(0, laterCount),
   ].sort(compareItineraries);
 
-  const isToday = query.date === now.date;
   const hasDeparted = (itinerary: Itinerary) =>
-    isToday && hasBusLeg(itinerary) && itinerary.departureMinutes < now.minutes;
+    hasBusLeg(itinerary) && countMinutesUntil(query.date, getBoardingTime(itinerary).minutes, now) < 0;
   const isUpcoming = (itinerary: Itinerary) => hasBusLeg(itinerary) && !hasDeparted(itinerary);
   // The day's next bus, which the list does not hold when the query starts later.
-  const nextItinerary = isToday
-    ? getDepartureExtreme((dayItineraries ?? []).filter(isUpcoming), Math.min)
-    : undefined;
+  const nextItinerary =
+    query.date <= now.date
+      ? getDepartureExtreme((dayItineraries ?? []).filter(isUpcoming), Math.min)
+      : undefined;
   const latestItinerary = query.mode === 'arriveBy' ? getDepartureExtreme(itineraries, Math.max) : undefined;
 
   function listBadges(itinerary: Itinerary): ItineraryBadge[] {

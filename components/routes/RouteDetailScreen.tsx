@@ -82,6 +82,7 @@ function RouteDetail({ timetable, summary, selection }: RouteDetailProps) {
             route={route}
             grid={grid}
             nextColumnIndex={state.nextColumnIndex}
+            runningColumnIndexes={state.runningColumnIndexes}
             scroll={scroll}
             onSelectStop={openStop}
           />

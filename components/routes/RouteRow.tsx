@@ -1,27 +1,29 @@
 import { useRouter } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { createRouteLink } from '../../lib/navigation/links';
 import type { RouteMatch } from '../../lib/search';
-import { spacing } from '../../lib/theme';
+import { spacing, useIsTextCramped } from '../../lib/theme';
 import { AppText, Icon, RouteBadge, Touchable } from '../ui';
 import type { ServiceDayFormatters } from './useServiceDayFormatters';
 
-/** From this font scale, the badge sits above the name, which then has the whole width. */
-const STACKED_FONT_SCALE = 1.5;
+/** "Ponta Delgada (Avenida)" gives "Ponta Delgada". */
+function removeQualifier(stopName: string): string {
+  return stopName.replace(/ \(.*\)$/, '');
+}
 
 export function RouteRow({ match, formatters }: { match: RouteMatch; formatters: ServiceDayFormatters }) {
   const { t } = useTranslation();
   const router = useRouter();
-  const isStacked = useWindowDimensions().fontScale >= STACKED_FONT_SCALE;
+  const isStacked = useIsTextCramped();
   const { route, directions, weekdays } = match.summary;
   const { originName: origin, destinationName: destination } = directions[0];
 
   function formatEndPoints(): string | null {
     if (origin === destination) return t('routes.loop', { stop: origin });
     if (directions.length === 1) return t('routes.oneWay', { origin, destination });
-    const isInName = route.longName.includes(origin) && route.longName.includes(destination);
+    const isInName = [origin, destination].every((name) => route.longName.includes(removeQualifier(name)));
     return isInName ? null : `${origin} – ${destination}`;
   }
 

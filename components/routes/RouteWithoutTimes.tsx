@@ -2,12 +2,19 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { useFormatters } from '../../lib/i18n/useFormatters';
-import { useOpenTab } from '../../lib/navigation/useOpenTab';
 import { spacing } from '../../lib/theme';
 import { isWithinValidity } from '../../lib/timetable/calendar';
 import type { Island, Stop } from '../../lib/timetable/datasetSchema';
 import type { RouteSummary } from '../../lib/timetable/routeSummaries';
-import { Button, Card, EmptyState, OutsideValidityState, SectionLabel, useScreenContentStyle } from '../ui';
+import {
+  Button,
+  Card,
+  EmptyState,
+  OutsideValidityState,
+  SectionLabel,
+  UpdatesLinkButton,
+  useScreenContentStyle,
+} from '../ui';
 import { RouteStops } from './RouteStops';
 import type { RouteTimetable } from './useRouteTimetable';
 import { useServiceDayFormatters } from './useServiceDayFormatters';
@@ -22,12 +29,11 @@ interface RouteWithoutTimesProps {
 function ValidityAction({ island, state }: Pick<RouteWithoutTimesProps, 'island' | 'state'>) {
   const { t } = useTranslation();
   const { formatDate } = useFormatters();
-  const openTab = useOpenTab();
   if (isWithinValidity(state.today, island)) {
-    return <Button label={t('stop.showToday')} onPress={() => state.selectDate(null)} />;
+    return <Button label={t('common.showToday')} onPress={() => state.selectDate(null)} />;
   }
   if (state.today > island.validTo) {
-    return <Button label={t('stop.checkForUpdates')} onPress={() => openTab('/more')} />;
+    return <UpdatesLinkButton />;
   }
   return (
     <Button

@@ -52,8 +52,8 @@ function RouteList({ timetable }: { timetable: Timetable }) {
       />
       <View style={styles.island}>
         <IslandPill />
-        <AppText variant="small" color="onSurfaceMuted" aria-live="polite" style={styles.operator}>
-          {`${island.operatorName} · ${t('routes.routeCount', { count: matches.length })}`}
+        <AppText variant="small" color="onSurfaceMuted" style={styles.operator}>
+          {`${island.operatorName} · ${t('routes.routeCount', { count: timetable.routes.length })}`}
         </AppText>
       </View>
       <ValidityNotice validity={island} today={today} />

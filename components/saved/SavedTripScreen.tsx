@@ -5,14 +5,23 @@ import { useTranslation } from 'react-i18next';
 import { useAzoresNow } from '../../lib/clock/useAzoresNow';
 import { useIslandDownload, useIslands, useTimetable } from '../../lib/datasets';
 import { useFormatters } from '../../lib/i18n/useFormatters';
+import { createResultsLink } from '../../lib/navigation/links';
 import { useSavedTrips, type SavedTrip } from '../../lib/saved-items';
 import { relinkSnapshot } from '../../lib/saved-items/relinking';
 import { relinkEndpoints, resolveSavedTrip } from '../../lib/saved-items/tripResolution';
-import { countMinutesUntil } from '../../lib/saved-items/tripSchedule';
+import { countMinutesUntil } from '../../lib/timetable/calendar';
 import type { Timetable } from '../../lib/timetable/timetable';
 import { NetworkStatusBanner } from '../islands/NetworkStatusBanner';
 import { ItineraryView } from '../itinerary/ItineraryView';
-import { Button, ListSkeleton, NotFoundScreen, Notice, Screen, ScreenScrollView } from '../ui';
+import {
+  Button,
+  ListSkeleton,
+  NotFoundScreen,
+  Notice,
+  Screen,
+  ScreenScrollView,
+  UpdatesLinkButton,
+} from '../ui';
 import { AnotherDayButton } from './AnotherDayButton';
 import { SnapshotView } from './SnapshotView';
 import { TripAlternatives } from './TripAlternatives';
@@ -70,9 +79,22 @@ function ResolvedTrip({ trip, timetable }: { trip: SavedTrip; timetable: Timetab
 
   if ('itinerary' in resolution) {
     const { query, itinerary, detail, status } = resolution;
+    const hasDeparted = countMinutesUntil(trip.date, itinerary.departureMinutes, now) < 0;
+    const nextBusesLink = createResultsLink(
+      { ...query, timeMinutes: now.minutes, mode: 'departAfter' },
+      { isReturn: trip.isReturn },
+    );
     const notice = (
       <>
         {status === 'changed' && <TripChangeNotice snapshot={trip.legsSnapshot} detail={detail} />}
+        {hasDeparted && trip.date === today && (
+          <Button
+            variant="tonal"
+            icon="time-outline"
+            label={t('saved.trip.nextBuses')}
+            onPress={() => router.push(nextBusesLink)}
+          />
+        )}
         {countMinutesUntil(trip.date, itinerary.arrivalMinutes, now) < 0 && (
           <>
             <Notice icon="time-outline" tone="neutral" message={t('saved.trip.past')} />
@@ -88,6 +110,7 @@ function ResolvedTrip({ trip, timetable }: { trip: SavedTrip; timetable: Timetab
         itinerary={itinerary}
         title={trip.label}
         notice={notice}
+        isReturn={trip.isReturn}
         isSaved
       />
     );
@@ -104,12 +127,7 @@ function ResolvedTrip({ trip, timetable }: { trip: SavedTrip; timetable: Timetab
         notice={<Notice icon="calendar-outline" message={message} />}
       >
         {anotherDayButton}
-        <Button
-          variant="secondary"
-          icon="refresh"
-          label={t('more.updates.action')}
-          onPress={() => router.dismissTo('/more')}
-        />
+        <UpdatesLinkButton />
       </SnapshotView>
     );
   }

@@ -10,9 +10,9 @@ import { createSavedTripLink } from '../../lib/navigation/links';
 import { useSavedTrips, type SavedTrip } from '../../lib/saved-items';
 import { getArrival, getDeparture } from '../../lib/saved-items/snapshot';
 import { summarizeSavedTrip, type SavedTripSummary } from '../../lib/saved-items/tripResolution';
-import { countMinutesUntil, isTripOnDate, selectCurrentTrip } from '../../lib/saved-items/tripSchedule';
+import { isTripOnDate, selectCurrentTrip } from '../../lib/saved-items/tripSchedule';
 import { spacing, useIsTextCramped } from '../../lib/theme';
-import type { AzoresTime } from '../../lib/timetable/calendar';
+import { countMinutesUntil, type AzoresTime } from '../../lib/timetable/calendar';
 import { AppText, Icon, IconCircle, TimeSentence, TouchableCard } from '../ui';
 import { listTripWarnings, TripTimes, useSpokenTripTimes } from './TripTimes';
 

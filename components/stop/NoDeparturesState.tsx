@@ -1,11 +1,10 @@
-import { useRouter } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
 import { useFormatters } from '../../lib/i18n/useFormatters';
 import { clampToValidity, isWithinValidity, type ServiceDate } from '../../lib/timetable/calendar';
 import type { Island } from '../../lib/timetable/datasetSchema';
 import type { DatedDeparture } from '../../lib/timetable/departures';
-import { Button, EmptyState, OutsideValidityState } from '../ui';
+import { Button, EmptyState, OutsideValidityState, UpdatesLinkButton } from '../ui';
 import { LaterDepartureSentence } from './LaterDepartureSentence';
 
 interface NoDeparturesStateProps {
@@ -28,12 +27,11 @@ export function NoDeparturesState({
 }: NoDeparturesStateProps) {
   const { t } = useTranslation();
   const { formatDate } = useFormatters();
-  const router = useRouter();
 
   function renderDateButton(targetDate: ServiceDate) {
     const label =
       targetDate === today
-        ? t('stop.showToday')
+        ? t('common.showToday')
         : t('stop.showDate', { date: formatDate(targetDate, 'short') });
     return <Button variant="secondary" label={label} onPress={() => onSelectDate(targetDate)} />;
   }
@@ -42,13 +40,7 @@ export function NoDeparturesState({
     return (
       <OutsideValidityState island={island} date={date}>
         {today <= island.validTo && renderDateButton(clampToValidity(today, island))}
-        {date > island.validTo && (
-          <Button
-            variant="secondary"
-            label={t('stop.checkForUpdates')}
-            onPress={() => router.dismissTo('/more')}
-          />
-        )}
+        {date > island.validTo && <UpdatesLinkButton />}
       </OutsideValidityState>
     );
   }

@@ -23,7 +23,7 @@ export function PlanButtons({ location, date }: PlanButtonsProps) {
     other && !isSameLocation(other.ref, location.ref) ? other : null;
 
   function openPlan(origin: NamedLocation | null, destination: NamedLocation | null) {
-    updateForm({ origin, destination, date });
+    updateForm({ origin, destination, date, timeMinutes: null, mode: 'departAfter' });
     router.dismissTo('/');
   }
 

@@ -9,11 +9,17 @@ import { useFormatters } from '../../lib/i18n/useFormatters';
 import { createStopMapLink } from '../../lib/navigation/links';
 import type { NamedLocation } from '../../lib/plan-form/PlanFormProvider';
 import { spacing } from '../../lib/theme';
-import { isDeviceOnAzoresTime, isWithinValidity, type ServiceDate } from '../../lib/timetable/calendar';
+import {
+  isDeviceOnAzoresTime,
+  isWithinValidity,
+  resolveVisibleDate,
+  type ServiceDate,
+} from '../../lib/timetable/calendar';
 import type { LocationRef } from '../../lib/timetable/locationRef';
 import { resolveLocation } from '../../lib/timetable/resolveLocation';
 import type { Timetable } from '../../lib/timetable/timetable';
 import { TimetableGate } from '../islands/TimetableGate';
+import { SavePlaceButton } from '../saved/SavePlaceButton';
 import {
   Button,
   Footnote,
@@ -30,7 +36,6 @@ import {
 import { DepartureRow } from './DepartureRow';
 import { NoDeparturesState } from './NoDeparturesState';
 import { PlanButtons } from './PlanButtons';
-import { SaveStopButton } from './SaveStopButton';
 import { StopDateControls } from './StopDateControls';
 import { useDepartures } from './useDepartures';
 
@@ -52,7 +57,7 @@ function StopDetail({ timetable, location, initialDate }: StopDetailProps) {
   const toSelection = (date?: ServiceDate) => (date === undefined || date === now.date ? null : date);
   const [selectedDate, setSelectedDate] = useState(toSelection(initialDate));
   const [areEarlierShown, setAreEarlierShown] = useState(false);
-  const date = selectedDate ?? now.date;
+  const date = resolveVisibleDate(selectedDate ?? now.date, now.date, island);
   const isValidDate = isWithinValidity(date, island);
   const { allDepartures, remainingDepartures, laterDeparture, nowMinutes } = useDepartures(
     timetable,
@@ -101,7 +106,7 @@ function StopDetail({ timetable, location, initialDate }: StopDetailProps) {
               <Button
                 variant="link"
                 isCompact
-                label={t('stop.showToday')}
+                label={t('common.showToday')}
                 onPress={() => selectDate(now.date)}
               />
             )}
@@ -121,7 +126,7 @@ function StopDetail({ timetable, location, initialDate }: StopDetailProps) {
             label={t('stop.viewOnMap')}
             onPress={() => router.push(createStopMapLink(island.id, location.ref.id))}
           />
-          <SaveStopButton timetable={timetable} location={location} />
+          <SavePlaceButton timetable={timetable} location={location} />
         </>
       }
       footer={<PlanButtons location={location} date={isValidDate && date > now.date ? date : null} />}

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { findIsland } from '../../lib/islands';
-import { radii, spacing, useTheme } from '../../lib/theme';
+import { radii, spacing, useIsTextCramped, useTheme } from '../../lib/theme';
 import { AppText } from './AppText';
 import { useCardShadow } from './Card';
 import { Icon, type IconName } from './Icon';
@@ -37,12 +37,13 @@ function Illustration({ icon, islandId }: Pick<EmptyStateProps, 'icon' | 'island
 
 /** The body of an empty, error or expired screen. */
 export function EmptyState({ icon, islandId, title, message, children }: EmptyStateProps) {
+  const isCramped = useIsTextCramped();
   return (
     <View style={styles.container}>
       <View style={styles.illustration}>
         <Illustration icon={icon} islandId={islandId} />
       </View>
-      <AppText role="heading" variant="title" isCentered>
+      <AppText role="heading" variant="title" isCentered style={!isCramped && styles.title}>
         {title}
       </AppText>
       {typeof message === 'string' ? (
@@ -62,5 +63,6 @@ const styles = StyleSheet.create({
   illustration: { alignItems: 'center', marginBottom: spacing.md },
   disc: { width: 156, height: 156, borderRadius: radii.pill, alignItems: 'center', justifyContent: 'center' },
   iconDisc: { position: 'absolute', right: 0, bottom: 4, padding: 14, borderRadius: radii.pill },
+  title: { paddingHorizontal: spacing.lg },
   actions: { gap: 10, marginTop: spacing.lg },
 });

@@ -1,5 +1,6 @@
-import { Canvas, Path } from '@shopify/react-native-skia';
-import { View } from 'react-native';
+import { Skia } from '@shopify/react-native-skia';
+import { useMemo } from 'react';
+import { Image, PixelRatio } from 'react-native';
 
 import { useTheme, type ColorToken } from '../../lib/theme';
 import type { Coordinates } from '../../lib/timetable/geometry';
@@ -12,14 +13,34 @@ interface IslandSilhouetteProps {
   color?: ColorToken;
 }
 
+/** Returns a PNG data URI. `width` and `height` are in pixels. */
+function renderSilhouette(
+  outline: readonly Coordinates[],
+  width: number,
+  height: number,
+  color: string,
+): string {
+  const project = createOutlineProjection(outline, { width, height, padding: 2 });
+  const surface = Skia.Surface.Make(width, height)!;
+  const paint = Skia.Paint();
+  paint.setAntiAlias(true);
+  paint.setColor(Skia.Color(color));
+  surface
+    .getCanvas()
+    .drawPath(Skia.Path.MakeFromSVGString(`${createPolylinePath(outline, project)}Z`)!, paint);
+  const image = surface.makeImageSnapshot();
+  const uri = `data:image/png;base64,${image.encodeToBase64()}`;
+  image.dispose();
+  surface.dispose();
+  return uri;
+}
+
+/** Drawn once into an image, because lists show many and each live canvas holds a GPU surface. */
 export function IslandSilhouette({ outline, width, height, color = 'islandFill' }: IslandSilhouetteProps) {
-  const { colors } = useTheme();
-  const project = createOutlineProjection(outline, { width, height, padding: 1 });
-  return (
-    <View aria-hidden style={{ pointerEvents: 'none' }}>
-      <Canvas style={{ width, height }}>
-        <Path path={`${createPolylinePath(outline, project)}Z`} color={colors[color]} />
-      </Canvas>
-    </View>
-  );
+  const fillColor = useTheme().colors[color];
+  const uri = useMemo(() => {
+    const toPixels = (points: number) => PixelRatio.getPixelSizeForLayoutSize(points);
+    return renderSilhouette(outline, toPixels(width), toPixels(height), fillColor);
+  }, [outline, width, height, fillColor]);
+  return <Image aria-hidden source={{ uri }} fadeDuration={0} style={{ width, height }} />;
 }

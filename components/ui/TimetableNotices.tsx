@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useFormatters } from '../../lib/i18n/useFormatters';
+import { useOpenTab } from '../../lib/navigation/useOpenTab';
 import {
   getValidityStatus,
   isWithinValidity,
@@ -10,6 +11,7 @@ import {
 } from '../../lib/timetable/calendar';
 import type { Island, Provenance } from '../../lib/timetable/datasetSchema';
 import { AppText } from './AppText';
+import { Button } from './Button';
 import { EmptyState } from './EmptyState';
 import { Notice } from './Notice';
 
@@ -54,6 +56,41 @@ export function OutsideValidityState({ island, date, children }: OutsideValidity
     >
       {children}
     </EmptyState>
+  );
+}
+
+/** Marks the times of a date before `today`, which look like current ones. Renders nothing otherwise. */
+export function PastDateNotice({
+  date,
+  today,
+  onShowToday,
+}: {
+  date: ServiceDate;
+  today: ServiceDate;
+  onShowToday(): void;
+}) {
+  const { t } = useTranslation();
+  if (date >= today) return null;
+  return (
+    <Notice
+      icon="time-outline"
+      message={t('common.pastDate')}
+      action={{ label: t('common.showToday'), onPress: onShowToday }}
+    />
+  );
+}
+
+/** Opens the More tab, which checks for a newer timetable. */
+export function UpdatesLinkButton() {
+  const { t } = useTranslation();
+  const openTab = useOpenTab();
+  return (
+    <Button
+      variant="secondary"
+      icon="refresh"
+      label={t('more.updates.action')}
+      onPress={() => openTab('/more')}
+    />
   );
 }
 

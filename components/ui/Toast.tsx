@@ -1,3 +1,4 @@
+import { usePathname } from 'expo-router';
 import { createContext, use, useEffect, useState, type ReactNode } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import Animated, { FadeInDown } from 'react-native-reanimated';
@@ -68,6 +69,13 @@ function ToastView({ toast, onDismiss }: { toast: ToastOptions; onDismiss(): voi
 
 export function ToastProvider({ children }: { children: ReactNode }) {
   const [toast, setToast] = useState<ToastOptions | null>(null);
+  const pathname = usePathname();
+  const [previousPathname, setPreviousPathname] = useState(pathname);
+  // A message belongs to its screen. Undo stays available after leaving it.
+  if (pathname !== previousPathname) {
+    setPreviousPathname(pathname);
+    if (!toast?.action) setToast(null);
+  }
 
   useEffect(() => {
     if (!toast) return;

@@ -34,6 +34,13 @@ export { SectionLabel } from './SectionLabel';
 export { SegmentedControl } from './SegmentedControl';
 export { SearchField, TextField } from './TextField';
 export { TimeLabel, TimeRange, TimeSentence } from './TimeLabel';
-export { Footnote, OutsideValidityState, SampleNotice, ValidityNotice } from './TimetableNotices';
+export {
+  Footnote,
+  OutsideValidityState,
+  PastDateNotice,
+  SampleNotice,
+  UpdatesLinkButton,
+  ValidityNotice,
+} from './TimetableNotices';
 export { ToastProvider, useShowToast } from './Toast';
 export { Touchable } from './Touchable';

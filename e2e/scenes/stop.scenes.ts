@@ -14,8 +14,12 @@ export const scenes: Scene[] = [
     name: 'stop-saved',
     async arrange(context) {
       await openStop(context, { url: `${STOP_URL}&date=2027-01-16` });
-      await context.page.getByRole('button', { name: context.t('stop.save') }).click();
-      await expect(context.page.getByRole('button', { name: context.t('stop.unsave') })).toBeVisible();
+      await context.page
+        .getByRole('button', { name: context.t('saved.savePlace', { name: 'São Mateus' }) })
+        .click();
+      await expect(
+        context.page.getByRole('button', { name: context.t('saved.unsavePlace', { name: 'São Mateus' }) }),
+      ).toBeVisible();
     },
   },
   { name: 'stop-holiday', arrange: (context) => openStop(context, { url: `${STOP_URL}&date=2027-05-17` }) },

@@ -25,14 +25,14 @@ export function createSearchLink(target: SearchTarget): Href {
   return { pathname: '/search', params: target };
 }
 
-export function createResultsLink(query: PlanQuery, options?: { isReturn: boolean }): Href {
+export function createResultsLink(query: PlanQuery, options?: { isReturn?: boolean }): Href {
   return { pathname: '/results', params: formatResultsParams(query, options) };
 }
 
 export function createItineraryLink(
   query: PlanQuery,
   itineraryId: string,
-  options?: { isReturn: boolean },
+  options?: { isReturn?: boolean },
 ): Href {
   return { pathname: '/itinerary', params: { ...formatResultsParams(query, options), itineraryId } };
 }

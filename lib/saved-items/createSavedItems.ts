@@ -16,6 +16,7 @@ export interface TripToSave {
   detail: ItineraryDetail;
   /** Shortened when it exceeds the label limit. */
   label: string;
+  isReturn?: boolean;
 }
 
 function createSavedItem(
@@ -58,7 +59,7 @@ function getTripOrigin(timetable: Timetable, { origin }: PlanQuery, detail: Itin
 
 export function createSavedTrip(
   source: IdentitySource,
-  { timetable, query, detail, label }: TripToSave,
+  { timetable, query, detail, label, isReturn }: TripToSave,
 ): SavedTrip {
   const origin = describeLocation(timetable, getTripOrigin(timetable, query, detail));
   const destination = describeLocation(timetable, query.destination);
@@ -76,5 +77,6 @@ export function createSavedTrip(
     legsSnapshot: detail,
     datasetVersion: timetable.island.datasetVersion,
     isSample: timetable.provenance.isSample,
+    ...(isReturn && { isReturn }),
   };
 }

@@ -76,6 +76,8 @@ export const savedTripSchema = savedItemSchema.extend({
   datasetVersion: pathSegmentSchema,
   /** The snapshot comes from a sample timetable. */
   isSample: z.boolean(),
+  /** The way back of another trip, for which no further return is offered. */
+  isReturn: z.boolean().optional(),
 });
 
 const recentLocationSchema = z.object({

@@ -1,6 +1,6 @@
 import { describeItinerary, listDayItineraries, planTrip } from '../planner';
 import type { Itinerary, ItineraryDetail, PlanQuery } from '../planner/types';
-import { isWithinValidity, type ServiceDate } from '../timetable/calendar';
+import { isWithinValidity, resolveVisibleDate, type ServiceDate } from '../timetable/calendar';
 import { parseClockTime } from '../timetable/clockTime';
 import type { Timetable } from '../timetable/timetable';
 import { isSameNamedPosition, relinkLocation } from './relinking';
@@ -38,9 +38,8 @@ function relinkQuery(trip: SavedTrip, timetable: Timetable): PlanQuery | null {
   return origin && destination && { origin, destination, date, timeMinutes: parseClockTime(time), mode };
 }
 
-/** An expired timetable shows no times, even for a date inside its window. */
 function hasTimesForTrip({ date }: SavedTrip, { island }: Timetable, today: ServiceDate): boolean {
-  return isWithinValidity(date, island) && today <= island.validTo;
+  return isWithinValidity(resolveVisibleDate(date, today, island), island);
 }
 
 /** Lists the itineraries of the saved date, nearest to the saved departure first. */

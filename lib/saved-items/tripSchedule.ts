@@ -1,5 +1,5 @@
-import { addServiceDays, countDaysBetween, type AzoresTime, type ServiceDate } from '../timetable/calendar';
-import { getDayOffset, MINUTES_PER_DAY } from '../timetable/clockTime';
+import { addServiceDays, countMinutesUntil, type AzoresTime, type ServiceDate } from '../timetable/calendar';
+import { getDayOffset } from '../timetable/clockTime';
 import type { SavedTrip } from './savedItemSchemas';
 import { getArrival, getDeparture } from './snapshot';
 import type { SavedTripSummary } from './tripResolution';
@@ -7,11 +7,6 @@ import type { SavedTripSummary } from './tripResolution';
 interface SummarizedTrip {
   trip: SavedTrip;
   summary: SavedTripSummary;
-}
-
-/** `minutes` counts from 00:00 of `date`. The result is negative for a time before `now`. */
-export function countMinutesUntil(date: ServiceDate, minutes: number, now: AzoresTime): number {
-  return countDaysBetween(now.date, date) * MINUTES_PER_DAY + minutes - now.minutes;
 }
 
 function getCalendarDate(date: ServiceDate, minutes: number): ServiceDate {

@@ -5,6 +5,7 @@ import { format } from 'date-fns/format';
 import { getISODay } from 'date-fns/getISODay';
 import { lightFormat } from 'date-fns/lightFormat';
 
+import { MINUTES_PER_DAY } from './clockTime';
 import type { DayType } from './datasetSchema';
 
 /** A calendar date as YYYY-MM-DD, without a time zone. String order is date order. */
@@ -48,6 +49,11 @@ export function countDaysBetween(startDate: ServiceDate, endDate: ServiceDate): 
   return differenceInCalendarDays(toNoonDate(endDate), toNoonDate(startDate));
 }
 
+/** Counts from `now` to `minutes` on the clock of `date`. Negative for a time in the past. */
+export function countMinutesUntil(date: ServiceDate, minutes: number, now: AzoresTime): number {
+  return countDaysBetween(now.date, date) * MINUTES_PER_DAY + minutes - now.minutes;
+}
+
 /** Lists the dates from `startDate` to `endDate`, both included. */
 export function listServiceDates(startDate: ServiceDate, endDate: ServiceDate): ServiceDate[] {
   const dateCount = Math.max(0, countDaysBetween(startDate, endDate) + 1);
@@ -79,6 +85,15 @@ export function isWithinValidity(date: ServiceDate, { validFrom, validTo }: Vali
 export function clampToValidity(date: ServiceDate, { validFrom, validTo }: ValidityWindow): ServiceDate {
   if (date < validFrom) return validFrom;
   return date > validTo ? validTo : date;
+}
+
+/** An expired timetable shows no times, so a date inside its window gives way to `today`, which is outside it. */
+export function resolveVisibleDate(
+  date: ServiceDate,
+  today: ServiceDate,
+  { validTo }: ValidityWindow,
+): ServiceDate {
+  return today > validTo && date <= validTo ? today : date;
 }
 
 export function getValidityStatus(date: ServiceDate, { validFrom, validTo }: ValidityWindow): ValidityStatus {

@@ -20,7 +20,7 @@ describe('the Island chooser', () => {
 
     await pressButton('Flores, Not covered yet');
 
-    expect(screen.getByText('Carreira has no timetable for Flores yet.')).toBeOnTheScreen();
+    expect(screen.getByText('Flores: Not covered yet')).toBeOnTheScreen();
     expect(screen).toHavePathname('/islands');
   });
 
@@ -131,6 +131,25 @@ describe('Plan', () => {
     expect(screen.getByText('Azores time, where it is 23:30 now')).toBeOnTheScreen();
   });
 
+  it('forgets a date and time that have passed', async () => {
+    const app = await renderApp();
+    fireEvent.press(screen.getByRole('button', { name: /^Date:/ }));
+    await pickDate('2027-01-15');
+
+    await app.resumeAt('2027-01-17T09:00:00-01:00');
+
+    expect(screen.getByRole('button', { name: 'Date: Sunday 17 January' })).toBeOnTheScreen();
+  });
+
+  it("opens the departures of the origin's stop", async () => {
+    await renderApp({ url: '/search?field=origin' });
+    await pressButton(/^Madalena, Locality/);
+
+    await pressButton('Departures, Every bus from Madalena');
+
+    expect(screen.getByText('Departures today')).toBeOnTheScreen();
+  });
+
   it('warns 14 days before the timetable ends', async () => {
     await renderApp({ now: '2027-05-28T09:30:00Z' });
 
@@ -161,6 +180,17 @@ describe('Place search', () => {
     await typeSearchText('sao mateus');
 
     expect(screen.getByRole('button', { name: 'São Mateus, Locality · Pico' })).toBeOnTheScreen();
+  });
+
+  it('saves a sight, which then leads the suggestions', async () => {
+    const app = await renderApp({ url });
+    await typeSearchText('wine museum');
+
+    await pressButton('Save Museu do Vinho');
+    await app.restart();
+
+    const suggestions = screen.getAllByRole('button', { name: /, (Saved|Locality|Stop) · / });
+    expect(suggestions[0].props.accessibilityLabel).toBe('Museu do Vinho, Saved · Pico');
   });
 
   it('says that a place is on an uncovered island', async () => {

@@ -121,7 +121,7 @@ describe('Route detail', () => {
 
     pressButton('Show new times');
 
-    expect(screen.getByText('Times from 1 February 2027.')).toBeOnTheScreen();
+    expect(screen.getByText('Timetable for 1 February 2027.')).toBeOnTheScreen();
     expect(screen.getByText('10:30')).toBeOnTheScreen();
     expect(screen.queryByText('10:00')).toBeNull();
   });

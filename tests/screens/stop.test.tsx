@@ -135,11 +135,11 @@ describe('Stop detail', () => {
   it('saves the stop with the star, and undoes a removal', async () => {
     await renderStop();
 
-    pressButton('Save this stop');
-    fireEvent.press(await screen.findByRole('button', { name: 'Remove from saved places' }));
+    pressButton(/^Save /);
+    fireEvent.press(await screen.findByRole('button', { name: /^Remove .* from saved places$/ }));
     fireEvent.press(await screen.findByRole('button', { name: 'Undo' }));
 
-    expect(await screen.findByRole('button', { name: 'Remove from saved places' })).toBeOnTheScreen();
+    expect(await screen.findByRole('button', { name: /^Remove .* from saved places$/ })).toBeOnTheScreen();
   });
 
   it.each([

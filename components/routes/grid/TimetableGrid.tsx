@@ -19,12 +19,20 @@ interface TimetableGridProps {
   /** Has at least one column. */
   grid: RouteGrid;
   nextColumnIndex: number | null;
+  runningColumnIndexes: readonly number[];
   scroll: GridScroll;
   onSelectStop(stop: Stop): void;
 }
 
 /** The stop column is fixed. Trips are a virtualised horizontal list, and each mounts only the rows near the viewport. */
-export function TimetableGrid({ route, grid, nextColumnIndex, scroll, onSelectStop }: TimetableGridProps) {
+export function TimetableGrid({
+  route,
+  grid,
+  nextColumnIndex,
+  runningColumnIndexes,
+  scroll,
+  onSelectStop,
+}: TimetableGridProps) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { formatNote, formatSpokenNote } = useServiceDayFormatters();
@@ -41,6 +49,11 @@ export function TimetableGrid({ route, grid, nextColumnIndex, scroll, onSelectSt
   );
   // With large text one column can fill the list, so the header says that there are more.
   const showsTripCount = visibleColumnCount === 1 && grid.columns.length > 1;
+  // The latest running trip leads when it fits the viewport together with the next one.
+  const firstColumnIndex =
+    runningColumnIndexes.findLast(
+      (columnIndex) => (nextColumnIndex ?? columnIndex) - columnIndex < visibleColumnCount,
+    ) ?? nextColumnIndex;
   const viewportTop = scroll.steppedOffset - gridTop;
   const rowRange = getRowRange(layout, viewportTop - SCROLL_STEP, viewportTop + height + 2 * SCROLL_STEP);
 
@@ -69,7 +82,7 @@ export function TimetableGrid({ route, grid, nextColumnIndex, scroll, onSelectSt
           data={grid.columns}
           keyExtractor={(_, columnIndex) => String(columnIndex)}
           getItemLayout={(_, index) => ({ index, length: columnWidth, offset: index * columnWidth })}
-          initialScrollIndex={getInitialColumnIndex(layout, grid.columns.length, nextColumnIndex)}
+          initialScrollIndex={getInitialColumnIndex(layout, grid.columns.length, firstColumnIndex)}
           initialNumToRender={visibleColumnCount + 1}
           maxToRenderPerBatch={visibleColumnCount}
           windowSize={5}
@@ -78,6 +91,7 @@ export function TimetableGrid({ route, grid, nextColumnIndex, scroll, onSelectSt
               grid={grid}
               columnIndex={index}
               isNext={index === nextColumnIndex}
+              isRunning={runningColumnIndexes.includes(index)}
               layout={layout}
               header={header}
               formatSpokenNote={formatSpokenNote}

@@ -15,6 +15,7 @@ interface TripColumnProps {
   grid: RouteGrid;
   columnIndex: number;
   isNext: boolean;
+  isRunning: boolean;
   layout: GridLayout;
   header: StickyHeader;
   /** Only these rows are mounted. `endRowIndex` is exclusive. */
@@ -54,6 +55,7 @@ export const TripColumn = memo(function TripColumn({
   grid,
   columnIndex,
   isNext,
+  isRunning,
   layout,
   header,
   startRowIndex,
@@ -73,23 +75,35 @@ export const TripColumn = memo(function TripColumn({
     );
     const sentences = [
       isNext && t('routes.grid.nextTrip'),
+      isRunning && t('routes.grid.runningTrip'),
       t('routes.grid.trip', { number: columnIndex + 1, total: grid.columns.length, headsign }),
       footnote && formatSpokenNote(footnote.note),
       ...calls,
     ];
     return sentences.filter(Boolean).join('. ');
-  }, [grid, columnIndex, times, headsign, footnote, isNext, t, formatSpokenNote, formatSpokenTime]);
+  }, [
+    grid,
+    columnIndex,
+    times,
+    headsign,
+    footnote,
+    isNext,
+    isRunning,
+    t,
+    formatSpokenNote,
+    formatSpokenTime,
+  ]);
 
   const headerLabels = (
     <>
-      {isNext && (
+      {(isNext || isRunning) && (
         <AppText
           variant="overline"
-          color="onPrimaryContainer"
+          color={isNext ? 'onPrimaryContainer' : 'success'}
           maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
           style={styles.next}
         >
-          {t('routes.grid.next')}
+          {t(isNext ? 'routes.grid.next' : 'routes.grid.running')}
         </AppText>
       )}
       {footnote && (

@@ -20,6 +20,8 @@ export const common: Translations['common'] = {
     saved: 'Gemerkt',
     more: 'Mehr',
   },
+  pastDate: 'Dieses Datum ist vorbei',
+  showToday: 'Heute zeigen',
   dayTypeLabel: 'Tagesart',
   dayType: {
     weekday: 'Werktag',

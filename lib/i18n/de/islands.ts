@@ -16,7 +16,7 @@ export const islands: Translations['islands'] = {
   needsConnection: 'Zum Laden online gehen',
   notAvailable: 'Fahrplan noch nicht verfügbar',
   notCovered: 'Noch nicht enthalten',
-  notCoveredMessage: 'Carreira hat noch keinen Fahrplan für {{island}}.',
+  notCoveredMessage: '{{island}}: noch nicht enthalten',
   expired: 'Endete am {{date}}',
   footnote: 'Eine Insel erscheint, sobald ihr Fahrplan geprüft ist. Carreira gehört zu keinem Busbetrieb.',
   change: '{{island}}. Insel wechseln',
@@ -24,6 +24,10 @@ export const islands: Translations['islands'] = {
   offline: {
     title: 'Du bist offline',
     message: 'Geh zum Laden einmal online.',
+  },
+  reconnected: {
+    title: 'Du bist wieder online',
+    message: 'Der Fahrplan kann jetzt geladen werden.',
   },
   requestFailed: 'Fahrplan nicht geladen',
   missing: {

@@ -12,6 +12,10 @@ export const itinerary: Translations['itinerary'] = {
     fallback: 'Wenn du ihn verpasst, geht es um {departure} weiter, Ankunft {arrival}.',
     noFallback: 'Wenn du ihn verpasst, fährt an dem Tag kein Bus mehr zu deinem Ziel.',
   },
+  distantStop: {
+    site: 'Die Haltestelle {{stop}} liegt {{distance}} Luftlinie von {{place}} entfernt. Plane den Fußweg ein.',
+    settlement: 'Die Haltestelle {{stop}} liegt {{distance}} Luftlinie vom Zentrum von {{place}} entfernt.',
+  },
   viewOnMap: 'Auf der Karte',
   save_one: 'Fahrt merken',
   save_other: 'Beide Fahrten merken',

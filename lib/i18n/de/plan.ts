@@ -20,6 +20,8 @@ export const plan: Translations['plan'] = {
   dayTrips: 'Tagesausflüge',
   dayTripsFrom: 'Hin und zurück ab {{origin}}',
   dayTripsHint: 'Wohin du hin- und zurückkommst',
+  departures: 'Abfahrten',
+  departuresFrom: 'Alle Busse ab {{stop}}',
   recent: 'Zuletzt gesucht',
   clearRecent: 'Löschen',
   clearRecentLabel: 'Letzte Suchen löschen',

@@ -27,7 +27,7 @@ export const routes: Translations['routes'] = {
   holidayNote: 'An Feiertagen kann der Fahrplan abweichen. Öffne eine Haltestelle, um ein Datum zu prüfen.',
   nextPeriod: 'Neuer Fahrplan ab {{date}}.',
   showNextPeriod: 'Neue Zeiten',
-  laterPeriod: 'Fahrplan ab {{date}}.',
+  laterPeriod: 'Fahrplan für den {{date}}.',
   showCurrentPeriod: 'Heutige Zeiten',
   showFromDate: 'Zeiten ab {{date}} anzeigen',
   grid: {
@@ -35,6 +35,8 @@ export const routes: Translations['routes'] = {
     tripCount: '{{total}} Busse →',
     next: 'Nächste',
     note: 'Hinweis {{marker}}',
+    running: 'Jetzt',
+    runningTrip: 'Jetzt unterwegs',
     nextTrip: 'Nächster Bus',
     trip: 'Bus {{number}} von {{total}}, Richtung {{headsign}}',
     stopHint: 'Zeigt die Abfahrten an dieser Haltestelle',

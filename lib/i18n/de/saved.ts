@@ -28,6 +28,9 @@ export const saved: Translations['saved'] = {
   delete: 'Löschen',
   deleted: '„{{label}}“ gelöscht',
   deleteFailed: 'Das Löschen ist fehlgeschlagen. Versuche es erneut.',
+  savePlace: '{{name}} merken',
+  unsavePlace: '{{name}} nicht mehr merken',
+  placeSaved: '{{name}} gemerkt',
   undo: 'Rückgängig',
   rename: {
     title: 'Umbenennen',
@@ -52,6 +55,7 @@ export const saved: Translations['saved'] = {
     alternatives: 'Im aktuellen Fahrplan',
     noAlternatives: 'An diesem Tag verbindet kein Bus diese Orte',
     past: 'Diese Fahrt ist vorbei.',
+    nextBuses: 'Verpasst? Nächste Busse zeigen',
     anotherDay: 'Anderen Tag planen',
   },
   today: {

@@ -2,9 +2,6 @@ import type { Translations } from '../en';
 
 export const stop: Translations['stop'] = {
   subtitle: 'Haltestelle auf {{island}}',
-  save: 'Haltestelle speichern',
-  unsave: 'Aus gespeicherten Orten entfernen',
-  savedToast: '{{name}} gespeichert',
   viewOnMap: 'Auf der Karte ansehen',
   planFrom: 'Als Start',
   planTo: 'Als Ziel',
@@ -14,8 +11,6 @@ export const stop: Translations['stop'] = {
   showEarlier_one: '{{count}} frühere zeigen',
   showEarlier_other: '{{count}} frühere zeigen',
   showDate: '{{date}} anzeigen',
-  showToday: 'Heute anzeigen',
-  checkForUpdates: 'Nach Updates suchen',
   noDateOfType: 'Dieser Fahrplan enthält keinen weiteren solchen Tag',
   departure: {
     route: 'Linie {{route}} nach {{headsign}}',

@@ -18,6 +18,8 @@ export const common = {
     saved: 'Saved',
     more: 'More',
   },
+  pastDate: 'This date has passed',
+  showToday: 'Show today',
   dayTypeLabel: 'Day type',
   dayType: {
     weekday: 'Weekday',

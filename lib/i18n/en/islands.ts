@@ -14,7 +14,7 @@ export const islands = {
   needsConnection: 'Connect to download',
   notAvailable: 'Timetable not available yet',
   notCovered: 'Not covered yet',
-  notCoveredMessage: 'Carreira has no timetable for {{island}} yet.',
+  notCoveredMessage: '{{island}}: Not covered yet',
   expired: 'Ended on {{date}}',
   footnote:
     'An island appears once its timetable is verified. Carreira is not affiliated with any bus operator.',
@@ -23,6 +23,10 @@ export const islands = {
   offline: {
     title: 'You’re offline',
     message: 'Connect once to download a timetable.',
+  },
+  reconnected: {
+    title: 'You’re back online',
+    message: 'The timetable can be downloaded now.',
   },
   requestFailed: 'Couldn’t get the timetable',
   missing: {

@@ -10,6 +10,10 @@ export const itinerary = {
     fallback: 'If you miss it, the next way leaves at {departure} and arrives at {arrival}.',
     noFallback: 'If you miss it, there is no later bus to your destination that day.',
   },
+  distantStop: {
+    site: 'The stop {{stop}} is {{distance}} from {{place}} in a straight line. Allow time to walk.',
+    settlement: 'The stop {{stop}} is {{distance}} from the centre of {{place}} in a straight line.',
+  },
   viewOnMap: 'View on map',
   save_one: 'Save trip',
   save_other: 'Save both trips',

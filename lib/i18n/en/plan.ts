@@ -18,6 +18,8 @@ export const plan = {
   dayTrips: 'Day trips',
   dayTripsFrom: 'There and back from {{origin}}',
   dayTripsHint: 'See where you can get to, and back',
+  departures: 'Departures',
+  departuresFrom: 'Every bus from {{stop}}',
   recent: 'Recent',
   clearRecent: 'Clear',
   clearRecentLabel: 'Clear recent searches',

@@ -25,7 +25,7 @@ export const routes = {
   holidayNote: 'Public holidays can differ. Open a stop to check a date.',
   nextPeriod: 'These times change on {{date}}.',
   showNextPeriod: 'Show new times',
-  laterPeriod: 'Times from {{date}}.',
+  laterPeriod: 'Timetable for {{date}}.',
   showCurrentPeriod: 'Show today’s',
   showFromDate: 'Show times from {{date}}',
   grid: {
@@ -33,6 +33,8 @@ export const routes = {
     tripCount: '{{total}} buses →',
     next: 'Next',
     note: 'Note {{marker}}',
+    running: 'Now',
+    runningTrip: 'On its way now',
     nextTrip: 'Next bus',
     trip: 'Bus {{number}} of {{total}}, towards {{headsign}}',
     stopHint: 'Shows the departures from this stop',

@@ -27,6 +27,9 @@ export const saved = {
   delete: 'Delete',
   deleted: 'Deleted “{{label}}”',
   deleteFailed: 'That could not be deleted. Try again.',
+  savePlace: 'Save {{name}}',
+  unsavePlace: 'Remove {{name}} from saved places',
+  placeSaved: '{{name}} saved',
   undo: 'Undo',
   rename: {
     title: 'Rename',
@@ -51,6 +54,7 @@ export const saved = {
     alternatives: 'In the current timetable',
     noAlternatives: 'No bus connects these places on this day',
     past: 'This trip is in the past.',
+    nextBuses: 'Missed it? See the next buses',
     anotherDay: 'Plan another day',
   },
   today: {

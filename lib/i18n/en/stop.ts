@@ -1,8 +1,5 @@
 export const stop = {
   subtitle: 'Stop on {{island}}',
-  save: 'Save this stop',
-  unsave: 'Remove from saved places',
-  savedToast: '{{name}} saved',
   viewOnMap: 'View on map',
   planFrom: 'Plan from here',
   planTo: 'Plan to here',
@@ -12,8 +9,6 @@ export const stop = {
   showEarlier_one: 'Show {{count}} earlier',
   showEarlier_other: 'Show {{count}} earlier',
   showDate: 'Show {{date}}',
-  showToday: 'Show today',
-  checkForUpdates: 'Check for updates',
   noDateOfType: 'This timetable has no later date of that kind',
   departure: {
     route: 'Route {{route}} to {{headsign}}',

@@ -20,6 +20,8 @@ export const common: Translations['common'] = {
     saved: 'Guardados',
     more: 'Mais',
   },
+  pastDate: 'Esta data já passou',
+  showToday: 'Ver hoje',
   dayTypeLabel: 'Tipo de dia',
   dayType: {
     weekday: 'Dia útil',

@@ -16,7 +16,7 @@ export const islands: Translations['islands'] = {
   needsConnection: 'Ligue-se para transferir',
   notAvailable: 'Horário ainda não disponível',
   notCovered: 'Ainda sem cobertura',
-  notCoveredMessage: 'A Carreira ainda não tem horários para {{island}}.',
+  notCoveredMessage: '{{island}}: ainda sem cobertura',
   expired: 'Terminou a {{date}}',
   footnote:
     'Uma ilha só aparece depois de o horário ser verificado. A Carreira não tem ligação a nenhum operador.',
@@ -25,6 +25,10 @@ export const islands: Translations['islands'] = {
   offline: {
     title: 'Está sem ligação',
     message: 'Ligue-se uma vez para transferir um horário.',
+  },
+  reconnected: {
+    title: 'Já tem ligação',
+    message: 'Já pode transferir o horário.',
   },
   requestFailed: 'Não foi possível obter o horário',
   missing: {

@@ -12,6 +12,10 @@ export const itinerary: Translations['itinerary'] = {
     fallback: 'Se o perder, a alternativa seguinte parte às {departure} e chega às {arrival}.',
     noFallback: 'Se o perder, não há outro autocarro para o seu destino nesse dia.',
   },
+  distantStop: {
+    site: 'A paragem {{stop}} fica a {{distance}} de {{place}} em linha reta. Conte com o percurso a pé.',
+    settlement: 'A paragem {{stop}} fica a {{distance}} do centro de {{place}} em linha reta.',
+  },
   viewOnMap: 'Ver no mapa',
   save_one: 'Guardar viagem',
   save_other: 'Guardar as duas viagens',

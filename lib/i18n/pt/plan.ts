@@ -20,6 +20,8 @@ export const plan: Translations['plan'] = {
   dayTrips: 'Passeios de um dia',
   dayTripsFrom: 'Ida e volta a partir de {{origin}}',
   dayTripsHint: 'Veja onde pode ir e voltar',
+  departures: 'Partidas',
+  departuresFrom: 'Todos os autocarros em {{stop}}',
   recent: 'Recentes',
   clearRecent: 'Limpar',
   clearRecentLabel: 'Limpar pesquisas recentes',

@@ -27,7 +27,7 @@ export const routes: Translations['routes'] = {
   holidayNote: 'Nos feriados, o horário pode ser diferente. Abra uma paragem para confirmar uma data.',
   nextPeriod: 'Este horário muda a {{date}}.',
   showNextPeriod: 'Ver o novo horário',
-  laterPeriod: 'Horário a partir de {{date}}.',
+  laterPeriod: 'Horário para {{date}}.',
   showCurrentPeriod: 'Ver o de hoje',
   showFromDate: 'Ver o horário a partir de {{date}}',
   grid: {
@@ -35,6 +35,8 @@ export const routes: Translations['routes'] = {
     tripCount: '{{total}} viagens →',
     next: 'Próx.',
     note: 'Nota {{marker}}',
+    running: 'Agora',
+    runningTrip: 'A caminho agora',
     nextTrip: 'Próximo autocarro',
     trip: 'Autocarro {{number}} de {{total}}, sentido {{headsign}}',
     stopHint: 'Mostra as partidas desta paragem',

@@ -29,6 +29,9 @@ export const saved: Translations['saved'] = {
   delete: 'Apagar',
   deleted: 'Apagou «{{label}}»',
   deleteFailed: 'Não foi possível apagar. Tente de novo.',
+  savePlace: 'Guardar {{name}}',
+  unsavePlace: 'Remover {{name}} dos locais guardados',
+  placeSaved: 'Guardado: {{name}}',
   undo: 'Anular',
   rename: {
     title: 'Mudar o nome',
@@ -53,6 +56,7 @@ export const saved: Translations['saved'] = {
     alternatives: 'No horário atual',
     noAlternatives: 'Nenhum autocarro liga estes locais neste dia',
     past: 'Esta viagem já passou.',
+    nextBuses: 'Perdeu-o? Ver os próximos autocarros',
     anotherDay: 'Planear outro dia',
   },
   today: {

@@ -2,9 +2,6 @@ import type { Translations } from '../en';
 
 export const stop: Translations['stop'] = {
   subtitle: 'Paragem · {{island}}',
-  save: 'Guardar esta paragem',
-  unsave: 'Remover dos locais guardados',
-  savedToast: 'Paragem guardada: {{name}}',
   viewOnMap: 'Ver no mapa',
   planFrom: 'Partir daqui',
   planTo: 'Chegar aqui',
@@ -14,8 +11,6 @@ export const stop: Translations['stop'] = {
   showEarlier_one: 'Ver {{count}} anterior',
   showEarlier_other: 'Ver {{count}} anteriores',
   showDate: 'Ver {{date}}',
-  showToday: 'Ver hoje',
-  checkForUpdates: 'Procurar atualizações',
   noDateOfType: 'Este horário não tem mais datas desse tipo',
   departure: {
     route: 'Carreira {{route}} para {{headsign}}',

@@ -154,22 +154,37 @@ export function buildRouteGrid(
   return { stops, columns, footnotes, nextPeriodStartDate: period.nextPeriodStartDate };
 }
 
-/** Returns the column that leaves its first stop next on today's service or last night's, or null. */
-export function findNextColumnIndex(timetable: Timetable, grid: RouteGrid, now: AzoresTime): number | null {
-  let nextColumnIndex: number | null = null;
-  let shortestWaitMinutes = Infinity;
-  for (const dayOffset of [-1, 0]) {
+/** Lists the columns of today's service and last night's, each with the current time on its own clock. */
+function listActiveColumns(timetable: Timetable, grid: RouteGrid, now: AzoresTime) {
+  return [-1, 0].flatMap((dayOffset) => {
     const activeServiceIds = getActiveServiceIds(timetable, addServiceDays(now.date, dayOffset));
-    for (let columnIndex = 0; columnIndex < grid.columns.length; columnIndex++) {
-      const { departure, serviceIds } = grid.columns[columnIndex];
-      const waitMinutes = departure.minutes + dayOffset * MINUTES_PER_DAY - now.minutes;
-      if (waitMinutes < 0 || waitMinutes >= shortestWaitMinutes) continue;
-      if (!serviceIds.some((serviceId) => activeServiceIds.has(serviceId))) continue;
-      nextColumnIndex = columnIndex;
-      shortestWaitMinutes = waitMinutes;
-    }
-  }
-  return nextColumnIndex;
+    const nowMinutes = now.minutes - dayOffset * MINUTES_PER_DAY;
+    return grid.columns
+      .map((column, columnIndex) => ({ ...column, columnIndex, nowMinutes }))
+      .filter(({ serviceIds }) => serviceIds.some((serviceId) => activeServiceIds.has(serviceId)));
+  });
+}
+
+/** Returns the column that leaves its first stop next, or null. */
+export function findNextColumnIndex(timetable: Timetable, grid: RouteGrid, now: AzoresTime): number | null {
+  const [next] = listActiveColumns(timetable, grid, now)
+    .map(({ columnIndex, departure, nowMinutes }) => ({
+      columnIndex,
+      waitMinutes: departure.minutes - nowMinutes,
+    }))
+    .filter(({ waitMinutes }) => waitMinutes >= 0)
+    .sort((first, second) => first.waitMinutes - second.waitMinutes);
+  return next?.columnIndex ?? null;
+}
+
+/** Lists the columns that have left their first stop and have a call ahead, where they can still be caught. */
+export function listRunningColumnIndexes(timetable: Timetable, grid: RouteGrid, now: AzoresTime): number[] {
+  return listActiveColumns(timetable, grid, now)
+    .filter(
+      ({ departure, times, nowMinutes }) =>
+        departure.minutes < nowMinutes && times.some((time) => time !== null && time.minutes > nowMinutes),
+    )
+    .map(({ columnIndex }) => columnIndex);
 }
 
 export function hasNightTimes({ columns }: RouteGrid): boolean {

@@ -1,7 +1,13 @@
 import { buildTimetable, FRIDAY, SATURDAY, TUESDAY } from '../../../../tests/builders/datasetBuilder';
 import { formatServiceTime, parseClockTime } from '../../clockTime';
 import type { Timetable } from '../../timetable';
-import { buildRouteGrid, findNextColumnIndex, type GridQuery, type RouteGrid } from '../routeGrid';
+import {
+  buildRouteGrid,
+  findNextColumnIndex,
+  listRunningColumnIndexes,
+  type GridQuery,
+  type RouteGrid,
+} from '../routeGrid';
 
 function buildGrid(timetable: Timetable, query: Partial<GridQuery> = {}): RouteGrid {
   return buildRouteGrid(timetable, {
@@ -173,6 +179,21 @@ describe('timetable periods', () => {
       trips: [{ calls: ['A 07:00', 'B 07:10'], serviceId: 'ended' }, { calls: ['A 08:00', 'B 08:10'] }],
     });
     expect(formatRows(buildGrid(seasonalTimetable))).toEqual(['A 08:00', 'B 08:10']);
+  });
+});
+
+describe('listRunningColumnIndexes', () => {
+  const timetable = buildTimetable({ trips: [{ calls: ['A 08:00', 'B 08:10', 'C 08:20'] }] });
+
+  it.each([
+    ['no trip at its departure', '08:00', []],
+    ['a trip between its first and last stop', '08:05', [0]],
+    ['no trip at its arrival', '08:20', []],
+  ])('lists %s', (_, time, expectedIndexes) => {
+    const now = { date: TUESDAY, minutes: parseClockTime(time) };
+    expect(listRunningColumnIndexes(timetable, buildGrid(timetable, { date: TUESDAY }), now)).toEqual(
+      expectedIndexes,
+    );
   });
 });
 

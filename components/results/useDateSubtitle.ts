@@ -1,0 +1,18 @@
+import { useTranslation } from 'react-i18next';
+
+import { useDependencies } from '../../lib/dependencies/appDependencies';
+import { useFormatters } from '../../lib/i18n/useFormatters';
+import { isDeviceOnAzoresTime, type ServiceDate } from '../../lib/timetable/calendar';
+import { getHolidayLabel } from '../../lib/timetable/serviceCalendar';
+import type { Timetable } from '../../lib/timetable/timetable';
+
+/** Joins the date, its holiday, `details`, and "Azores time" when the phone is in another time zone. */
+export function useDateSubtitle(timetable: Timetable, date: ServiceDate, details: readonly string[]): string {
+  const { t } = useTranslation();
+  const { formatDate } = useFormatters();
+  const { clock } = useDependencies();
+  const timeZoneNote = !isDeviceOnAzoresTime(clock.getEpochMilliseconds()) && t('common.azoresTime');
+  return [formatDate(date, 'long'), getHolidayLabel(timetable, date), ...details, timeZoneNote]
+    .filter(Boolean)
+    .join(' · ');
+}
