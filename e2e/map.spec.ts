@@ -1,13 +1,13 @@
 import type { Page } from '@playwright/test';
 
 import { lightColors } from '../lib/theme/colors';
+import { parseHexColor } from '../lib/theme/hexColor';
 import { getItineraryMapUrl } from '../tests/harness/mapLinks';
 import { expect, test } from './harness';
 import {
   captureScreenshot,
   countStoredTiles,
   DOWNLOAD_TIMEOUT,
-  parseHexColor,
   serveSolidTiles,
   SOLID_TILE_COLOR,
 } from './mapHelpers';
@@ -202,6 +202,7 @@ test.describe('gestures', () => {
   });
 
   test('a tap on the sea closes a stop, and a tap on the stop opens its departures', async ({ page }) => {
+    await findSelectedStop(page);
     await page.mouse.move(200, 150);
     await page.mouse.down();
     await page.mouse.move(200, 120, { steps: 10 });

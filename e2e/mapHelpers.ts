@@ -3,7 +3,8 @@ import CanvasKitInit from 'canvaskit-wasm';
 
 import { DATABASE_NAME, STORE_NAME } from '../dev/preview/indexedDbFileStorage';
 
-export type Rgb = readonly [red: number, green: number, blue: number];
+/** Red, green and blue, from 0 to 255. */
+type Rgb = readonly number[];
 
 /** A colour that nothing else on the map has. */
 export const SOLID_TILE_COLOR: Rgb = [128, 0, 192];
@@ -60,11 +61,6 @@ export function countStoredTiles(page: Page): Promise<number> {
       }),
     [DATABASE_NAME, STORE_NAME],
   );
-}
-
-export function parseHexColor(hexColor: string): Rgb {
-  const parseChannel = (offset: number) => parseInt(hexColor.slice(offset, offset + 2), 16);
-  return [parseChannel(1), parseChannel(3), parseChannel(5)];
 }
 
 interface Position {

@@ -1,6 +1,7 @@
 import { parseArgs } from 'node:util';
 
 import { getAzoresTime } from '../lib/timetable/calendar';
+import { EXIT_REFUSED, EXIT_USAGE } from './exitCodes';
 import { publishSources } from './publishSources';
 import { formatPublicationReport } from './report';
 import { listSources, TIMETABLES_DIRECTORY, type IslandSource } from './sourceDirectories';
@@ -8,9 +9,6 @@ import { listSources, TIMETABLES_DIRECTORY, type IslandSource } from './sourceDi
 const USAGE = `Usage: npm run datasets:build -- [--source-path <directory or zip> --island-id <id>] --output-directory <directory>
 
 Publishes one source (sheets or GTFS), or every island in timetables/.`;
-
-const EXIT_REFUSED = 1;
-const EXIT_USAGE = 2;
 
 interface CommandOptions {
   source: IslandSource | null;

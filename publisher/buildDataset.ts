@@ -1,5 +1,5 @@
 import type { ManifestEntry } from '../lib/datasets/manifestSchema';
-import { findIsland, ISLANDS } from '../lib/islands';
+import { COVERED_ISLAND_IDS } from '../lib/islands';
 import type { ServiceDate } from '../lib/timetable/calendar';
 import { pathSegmentSchema, type Dataset } from '../lib/timetable/datasetSchema';
 import { DatasetValidationError, validateDataset } from '../lib/timetable/datasetValidation';
@@ -47,11 +47,10 @@ export function buildDataset(options: BuildOptions, diagnostics: Diagnostics): P
         'The island id must be 1 to 64 ASCII letters, digits, "-" or "_", and start with no symbol';
       throw new SourceError(location, message, options.islandId);
     }
-    if (!findIsland(options.islandId)?.covered) {
-      const coveredIds = ISLANDS.filter((island) => island.covered).map((island) => island.id);
+    if (!COVERED_ISLAND_IDS.includes(options.islandId)) {
       diagnostics.addWarning(
         location,
-        `The app shows only the ids ${coveredIds.join(', ')}`,
+        `The app shows only the ids ${COVERED_ISLAND_IDS.join(', ')}`,
         options.islandId,
       );
     }

@@ -2,6 +2,7 @@ import { parseArgs } from 'node:util';
 
 import { planTrip } from '../lib/planner';
 import type { Timetable } from '../lib/timetable/timetable';
+import { EXIT_REFUSED, EXIT_USAGE } from './exitCodes';
 import { formatPlanResult } from './plan/planReport';
 import { parsePlanRequest, readQueryLines, readTimetable } from './plan/planInput';
 import { hasErrorCode } from './systemError';
@@ -10,9 +11,6 @@ const USAGE = `Usage: npm run plan -- --dataset-path <file> --from <a> --to <b> 
        npm run plan -- --dataset-path <file> --queries-path <file.jsonl>
 
 <a> and <b> are stop ids, or else search text. Each line of <file.jsonl> is { from, to, date, time, mode }.`;
-
-const EXIT_REFUSED = 1;
-const EXIT_USAGE = 2;
 
 function getErrorMessage(error: unknown): string {
   return error instanceof Error ? error.message : String(error);

@@ -19,7 +19,7 @@ const environmentSchema = z.object({
     .prefault('build/datasets'),
 });
 
-export interface ServerConfig {
+interface ServerConfig {
   host: string;
   port: number;
   datasetDirectory: string;

@@ -98,7 +98,7 @@ export function IslandCard(props: IslandCardProps) {
           ]}
         >
           <IslandSilhouette
-            outline={island.outline}
+            island={island}
             width={thumbnailWidth - 14}
             height={isUnavailable ? 40 : 50}
             color={isUnavailable ? 'onSurfaceMuted' : 'islandFill'}

@@ -1,17 +1,12 @@
 import { getRouteLineColor } from '../../lib/theme';
+import { formatHexColor, parseHexColor } from '../../lib/theme/hexColor';
 import type { Theme } from '../../lib/theme/useTheme';
 
 /** Raises six hexadecimal digits to full brightness, at the same hue and saturation. */
 function maximizeBrightness(routeColor: string): string {
-  const channels = [0, 2, 4].map((offset) => parseInt(routeColor.slice(offset, offset + 2), 16));
+  const channels = parseHexColor(`#${routeColor}`);
   const gain = 255 / Math.max(1, ...channels);
-  return channels
-    .map((channel) =>
-      Math.round(channel * gain)
-        .toString(16)
-        .padStart(2, '0'),
-    )
-    .join('');
+  return formatHexColor(channels.map((channel) => channel * gain)).slice(1);
 }
 
 /**

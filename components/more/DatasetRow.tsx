@@ -64,7 +64,7 @@ export function DatasetRow({ island, today, onPress }: DatasetRowProps) {
       >
         {!isTextCramped && (
           <View style={[styles.tile, { backgroundColor: colors.islandContainer }]}>
-            <IslandSilhouette outline={island.outline} width={38} height={32} />
+            <IslandSilhouette island={island} width={38} height={32} />
           </View>
         )}
         <View style={styles.text}>

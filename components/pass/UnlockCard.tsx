@@ -20,7 +20,7 @@ function Illustration({ islandId }: { islandId: string | null }) {
     <View style={styles.illustration}>
       {island && (
         <View style={StyleSheet.absoluteFill}>
-          <IslandSilhouette outline={island.outline} {...ILLUSTRATION_SIZE} color="heroIsland" />
+          <IslandSilhouette island={island} {...ILLUSTRATION_SIZE} color="heroIsland" />
         </View>
       )}
       <Icon name="location" size={26} color="heroAccent" />

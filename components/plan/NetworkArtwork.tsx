@@ -24,8 +24,8 @@ export const NetworkArtwork = memo(function NetworkArtwork({
   height,
 }: NetworkArtworkProps) {
   const { colors } = useTheme();
-  const { outline } = findIsland(timetable.island.id)!;
-  const project = createOutlineProjection(outline, { width, height, padding: HALO_WIDTH / 2 });
+  const { outline, bounds } = findIsland(timetable.island.id)!;
+  const project = createOutlineProjection(bounds, { width, height, padding: HALO_WIDTH / 2 });
   const outlinePath = `${createPolylinePath(outline, project)}Z`;
   const routesPath = timetable.routes
     .map(({ shape }) =>

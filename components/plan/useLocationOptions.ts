@@ -9,7 +9,7 @@ import { useLinkedSavedPlaces } from '../../lib/saved-items';
 import {
   listSuggestedLocations,
   searchLocations,
-  tokenize,
+  tokenizeText,
   type KnownPlaceResult,
   type LocationResult,
 } from '../../lib/search';
@@ -43,8 +43,8 @@ function createResultOption(result: LocationResult, t: TFunction): LocationOptio
 }
 
 function matchesWordPrefixes(searchText: string, text: string): boolean {
-  const words = tokenize(text);
-  return tokenize(searchText).every((prefix) => words.some((word) => word.startsWith(prefix)));
+  const words = tokenizeText(text);
+  return tokenizeText(searchText).every((prefix) => words.some((word) => word.startsWith(prefix)));
 }
 
 /**

@@ -27,7 +27,7 @@ function Illustration({ icon, islandId }: Pick<EmptyStateProps, 'icon' | 'island
   if (!island) return <IconCircle name={icon} size={88} />;
   return (
     <View style={[styles.disc, { backgroundColor: colors.islandContainer }]}>
-      <IslandSilhouette outline={island.outline} width={112} height={96} />
+      <IslandSilhouette island={island} width={112} height={96} />
       <View style={[styles.iconDisc, shadow, { backgroundColor: colors.surface }]}>
         <Icon name={icon} size={24} color="primary" />
       </View>

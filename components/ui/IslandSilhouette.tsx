@@ -2,12 +2,14 @@ import { Skia } from '@shopify/react-native-skia';
 import { useMemo } from 'react';
 import { Image, PixelRatio } from 'react-native';
 
+import type { BundledIsland } from '../../lib/islands';
 import { useTheme, type ColorToken } from '../../lib/theme';
-import type { Coordinates } from '../../lib/timetable/geometry';
 import { createOutlineProjection, createPolylinePath } from './outlineProjection';
 
+type IslandShape = Pick<BundledIsland, 'outline' | 'bounds'>;
+
 interface IslandSilhouetteProps {
-  outline: readonly Coordinates[];
+  island: IslandShape;
   width: number;
   height: number;
   color?: ColorToken;
@@ -15,12 +17,12 @@ interface IslandSilhouetteProps {
 
 /** Returns a PNG data URI. `width` and `height` are in pixels. */
 function renderSilhouette(
-  outline: readonly Coordinates[],
+  { outline, bounds }: IslandShape,
   width: number,
   height: number,
   color: string,
 ): string {
-  const project = createOutlineProjection(outline, { width, height, padding: 2 });
+  const project = createOutlineProjection(bounds, { width, height, padding: 2 });
   const surface = Skia.Surface.Make(width, height)!;
   const paint = Skia.Paint();
   paint.setAntiAlias(true);
@@ -36,11 +38,16 @@ function renderSilhouette(
 }
 
 /** Drawn once into an image, because lists show many and each live canvas holds a GPU surface. */
-export function IslandSilhouette({ outline, width, height, color = 'islandFill' }: IslandSilhouetteProps) {
+export function IslandSilhouette({
+  island: { outline, bounds },
+  width,
+  height,
+  color = 'islandFill',
+}: IslandSilhouetteProps) {
   const fillColor = useTheme().colors[color];
   const uri = useMemo(() => {
     const toPixels = (points: number) => PixelRatio.getPixelSizeForLayoutSize(points);
-    return renderSilhouette(outline, toPixels(width), toPixels(height), fillColor);
-  }, [outline, width, height, fillColor]);
+    return renderSilhouette({ outline, bounds }, toPixels(width), toPixels(height), fillColor);
+  }, [outline, bounds, width, height, fillColor]);
   return <Image aria-hidden source={{ uri }} fadeDuration={0} style={{ width, height }} />;
 }

@@ -1,3 +1,4 @@
+import type { BundledIsland } from '../../lib/islands';
 import { RADIANS_PER_DEGREE, type Coordinates } from '../../lib/timetable/geometry';
 
 type Projection = (coordinates: Coordinates) => { x: number; y: number };
@@ -8,15 +9,11 @@ interface Frame {
   padding: number;
 }
 
-/** Returns an equirectangular projection that centres `outline` in `frame` at the largest scale that fits. */
+/** Returns an equirectangular projection that centres the bounds in `frame` at the largest scale that fits. */
 export function createOutlineProjection(
-  outline: readonly Coordinates[],
+  { minLat: south, maxLat: north, minLon: west, maxLon: east }: BundledIsland['bounds'],
   { width, height, padding }: Frame,
 ): Projection {
-  const latitudes = outline.map((point) => point.lat);
-  const longitudes = outline.map((point) => point.lon);
-  const [south, north] = [Math.min(...latitudes), Math.max(...latitudes)];
-  const [west, east] = [Math.min(...longitudes), Math.max(...longitudes)];
   const longitudeRatio = Math.cos(((south + north) / 2) * RADIANS_PER_DEGREE);
   const scale = Math.min(
     (width - 2 * padding) / ((east - west) * longitudeRatio),

@@ -2,9 +2,12 @@ import { useCallback, useMemo, useSyncExternalStore } from 'react';
 import { AppState } from 'react-native';
 
 import { useDependencies, type Clock } from '../dependencies/appDependencies';
-import { getAzoresTime, type AzoresTime, type ServiceDate } from '../timetable/calendar';
-
-const MILLISECONDS_PER_MINUTE = 60_000;
+import {
+  getAzoresTime,
+  MILLISECONDS_PER_MINUTE,
+  type AzoresTime,
+  type ServiceDate,
+} from '../timetable/calendar';
 
 /** Timers do not run in the background, so a return to the foreground also notifies `listener`. */
 function subscribeToMinutes(clock: Clock, listener: () => void): () => void {

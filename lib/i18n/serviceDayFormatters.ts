@@ -37,7 +37,7 @@ function formatWeekdayList(weekdays: number[], options: ServiceDayOptions): stri
     : formatList(names, options);
 }
 
-function capitalize(text: string): string {
+function capitalizeFirstLetter(text: string): string {
   return text.charAt(0).toUpperCase() + text.slice(1);
 }
 
@@ -45,7 +45,7 @@ function capitalize(text: string): string {
 export function formatServiceWeekdays(weekdays: number[], options: ServiceDayOptions): string {
   if (weekdays.length === 0) return options.t('routes.days.holidaysOnly');
   if (weekdays.length === ISO_WEEKDAYS.length) return options.t('routes.days.everyDay');
-  return capitalize(formatWeekdayList(weekdays, options));
+  return capitalizeFirstLetter(formatWeekdayList(weekdays, options));
 }
 
 /** "Mon, Tue, Wed and Fri only; not 8–10 Feb". A date outside the year of `today` has its year. */
@@ -78,5 +78,5 @@ export function formatServiceNote(note: ServiceNote, today: ServiceDate, options
     additionalDates.length > 0 &&
       t('routes.days.also', { dates: formatList(additionalDates.map(formatDay), options) }),
   ];
-  return capitalize(clauses.filter(Boolean).join('; '));
+  return capitalizeFirstLetter(clauses.filter(Boolean).join('; '));
 }

@@ -2,7 +2,7 @@ import type { AzoresTime, ServiceDate, ValidityWindow } from '../timetable/calen
 import { MINUTES_PER_DAY } from '../timetable/clockTime';
 import type { PlanForm } from './PlanFormProvider';
 
-export interface PlanSchedule {
+interface PlanSchedule {
   date: ServiceDate;
   timeMinutes: number;
   /** True when the user set no time and `timeMinutes` excludes nothing on `date`. */

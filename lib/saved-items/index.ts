@@ -1,4 +1,4 @@
-export type { RecentSearch, SavedPlace, SavedTrip } from './savedItemSchemas';
+export type { SavedPlace, SavedTrip } from './savedItemSchemas';
 export { useRecentSearches } from './useRecentSearches';
 export { useLinkedSavedPlaces, useSavedPlaces } from './useSavedPlaces';
 export { useSavedTrips } from './useSavedTrips';

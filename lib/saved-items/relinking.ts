@@ -1,5 +1,5 @@
 import type { ItineraryDetail, Waypoint } from '../planner/types';
-import { tokenize } from '../search/tokenize';
+import { normalizeName } from '../search/tokenize';
 import { getDistanceMeters } from '../timetable/geometry';
 import type { LocationRef } from '../timetable/locationRef';
 import { getPatternCallsByStop } from '../timetable/patterns';
@@ -13,14 +13,10 @@ const MAX_SHIFT_METERS = { stop: 400, place: 1500 };
 type LocationType = LocationRef['type'];
 type Candidate = NamedPosition & { id: string };
 
-function getNameKey(name: string): string {
-  return tokenize(name).join(' ');
-}
-
 function groupByName(candidates: Candidate[]): Map<string, Candidate[]> {
   const groups = new Map<string, Candidate[]>();
   for (const candidate of candidates) {
-    const nameKey = getNameKey(candidate.name);
+    const nameKey = normalizeName(candidate.name);
     const group = groups.get(nameKey);
     if (group) group.push(candidate);
     else groups.set(nameKey, [candidate]);
@@ -42,7 +38,7 @@ export function isSameNamedPosition(
 ): boolean {
   return (
     getDistanceMeters(first, second) <= MAX_SHIFT_METERS[type] &&
-    (first.name === second.name || getNameKey(first.name) === getNameKey(second.name))
+    (first.name === second.name || normalizeName(first.name) === normalizeName(second.name))
   );
 }
 
@@ -55,7 +51,7 @@ export function relinkLocation(
   saved: NamedPosition,
   type: LocationType,
 ): LocationRef | null {
-  const [nearest] = (getCandidatesByName(timetable)[type].get(getNameKey(saved.name)) ?? [])
+  const [nearest] = (getCandidatesByName(timetable)[type].get(normalizeName(saved.name)) ?? [])
     .filter((candidate) => isSameNamedPosition(candidate, saved, type))
     .sort((first, second) => getDistanceMeters(first, saved) - getDistanceMeters(second, saved));
   return nearest ? { islandId: timetable.island.id, type, id: nearest.id } : null;

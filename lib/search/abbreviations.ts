@@ -1,4 +1,4 @@
-/** Portuguese abbreviations in place names, with their expansions. Both are `tokenize` output. */
+/** Portuguese abbreviations in place names, with their expansions. Both are `tokenizeText` output. */
 export const ABBREVIATIONS: ReadonlyMap<string, readonly string[]> = new Map(
   Object.entries({
     al: ['alameda'],

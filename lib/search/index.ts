@@ -2,4 +2,4 @@ export { filterRoutes, type RouteMatch } from './filterRoutes';
 export { MAX_SEARCH_TEXT_LENGTH, searchLocations } from './searchLocations';
 export { listSuggestedLocations } from './suggestedLocations';
 export type { KnownPlaceResult, LocationResult, SearchResult } from './types';
-export { tokenize } from './tokenize';
+export { tokenizeText } from './tokenize';

@@ -1,5 +1,5 @@
 import { ABBREVIATIONS } from './abbreviations';
-import { CONNECTIVES, tokenize } from './tokenize';
+import { CONNECTIVES, tokenizeText } from './tokenize';
 import { TRANSLATIONS } from './translations';
 
 // A document has a name and aliases, which are its labels. A set of one label's words is a bit mask in
@@ -50,7 +50,7 @@ export function createTextIndex<Document extends TextDocument>(
   }
 
   function addLabel(documentIndex: number, text: string, alias: string | null): void {
-    const words = tokenize(text).slice(0, MAX_LABEL_WORD_COUNT);
+    const words = tokenizeText(text).slice(0, MAX_LABEL_WORD_COUNT);
     let significantWordMask = 0;
     words.forEach((word, wordIndex) => {
       const posting = { labelIndex: labels.length, wordMask: 1 << wordIndex, isTranslation: false };

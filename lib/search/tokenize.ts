@@ -5,7 +5,7 @@ const SEPARATORS = /[^a-z0-9\u00df-\u1fff\u3040-\ud7ff]+/;
  * Splits `text` into lower-case words without accents or punctuation. Compatibility decomposition turns
  * ordinal indicators into letters, so "Stº" gives "sto". Letters of other scripts stay part of a word.
  */
-export function tokenize(text: string): string[] {
+export function tokenizeText(text: string): string[] {
   return text
     .normalize('NFKD')
     .replace(COMBINING_MARKS, '')
@@ -16,7 +16,7 @@ export function tokenize(text: string): string[] {
 
 /** Names that differ only in accents, case or punctuation give the same text. */
 export function normalizeName(name: string): string {
-  return tokenize(name).join(' ');
+  return tokenizeText(name).join(' ');
 }
 
 /** Words that a visitor may omit or confuse: "Lajes de Pico" and "Lajes Pico" both mean "Lajes do Pico". */
@@ -24,7 +24,7 @@ export const CONNECTIVES: ReadonlySet<string> = new Set(['da', 'das', 'de', 'do'
 
 /** Omits connectives, unless `text` has no other word: "do" is also a prefix of "Doze Ribeiras". */
 export function tokenizeQuery(text: string): string[] {
-  const tokens = tokenize(text);
+  const tokens = tokenizeText(text);
   const significantTokens = tokens.filter((token) => !CONNECTIVES.has(token));
   return significantTokens.length > 0 ? significantTokens : tokens;
 }

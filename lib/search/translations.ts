@@ -1,5 +1,5 @@
 /**
- * English and German words for the generic parts of Portuguese names, as `tokenize` output. They let
+ * English and German words for the generic parts of Portuguese names, as `tokenizeText` output. They let
  * "airport" find a stop named "Aeroporto" in a dataset without aliases.
  */
 export const TRANSLATIONS: ReadonlyMap<string, readonly string[]> = new Map(

@@ -1,14 +1,10 @@
-function getLinearChannel(hexColor: string, offset: number): number {
-  const channel = parseInt(hexColor.slice(offset, offset + 2), 16) / 255;
-  return channel <= 0.04045 ? channel / 12.92 : ((channel + 0.055) / 1.055) ** 2.4;
-}
+import { parseHexColor } from './hexColor';
 
 function getLuminance(hexColor: string): number {
-  return (
-    0.2126 * getLinearChannel(hexColor, 1) +
-    0.7152 * getLinearChannel(hexColor, 3) +
-    0.0722 * getLinearChannel(hexColor, 5)
-  );
+  const [red, green, blue] = parseHexColor(hexColor)
+    .map((channel) => channel / 255)
+    .map((channel) => (channel <= 0.04045 ? channel / 12.92 : ((channel + 0.055) / 1.055) ** 2.4));
+  return 0.2126 * red + 0.7152 * green + 0.0722 * blue;
 }
 
 /** Returns the WCAG contrast ratio, from 1 to 21, of two #RRGGBB colours. */

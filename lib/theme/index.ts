@@ -1,4 +1,4 @@
-export type { ColorToken, ThemeColors } from './colors';
+export type { ColorToken } from './colors';
 export { getContrastingColor } from './contrast';
 export { getRouteBadgeColor, getRouteLineColor } from './routeColor';
 export {

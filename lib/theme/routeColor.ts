@@ -1,18 +1,15 @@
 import type { ThemeColors } from './colors';
 import { getContrastRatio } from './contrast';
+import { formatHexColor, parseHexColor } from './hexColor';
 
 const MIN_LINE_CONTRAST = 3;
 const BLEND_STEP_COUNT = 10;
 
 function blendColors(fromColor: string, toColor: string, fraction: number): string {
-  const channels = [1, 3, 5].map((offset) => {
-    const from = parseInt(fromColor.slice(offset, offset + 2), 16);
-    const to = parseInt(toColor.slice(offset, offset + 2), 16);
-    return Math.round(from + (to - from) * fraction)
-      .toString(16)
-      .padStart(2, '0');
-  });
-  return `#${channels.join('')}`;
+  const toChannels = parseHexColor(toColor);
+  return formatHexColor(
+    parseHexColor(fromColor).map((channel, index) => channel + (toChannels[index] - channel) * fraction),
+  );
 }
 
 /** Returns the operator's colour for a route badge. `routeColor` is a dataset's `Route.color`. */

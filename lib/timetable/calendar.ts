@@ -17,18 +17,18 @@ export interface ValidityWindow {
   validTo: ServiceDate;
 }
 
-export type ValidityStatus = 'notStarted' | 'valid' | 'endingSoon' | 'expired';
+type ValidityStatus = 'notStarted' | 'valid' | 'endingSoon' | 'expired';
 
 export interface AzoresTime {
   date: ServiceDate;
   minutes: number;
 }
 
-export const EXPIRY_NOTICE_DAYS = 14;
+const EXPIRY_NOTICE_DAYS = 14;
 /** Monday to Sunday. */
 export const ISO_WEEKDAYS: readonly number[] = [1, 2, 3, 4, 5, 6, 7];
 
-const MILLISECONDS_PER_MINUTE = 60_000;
+export const MILLISECONDS_PER_MINUTE = 60_000;
 
 /** Returns local noon of `date`, which no daylight-saving transition moves to another date. */
 export function toNoonDate(date: ServiceDate): Date {

@@ -20,7 +20,7 @@ export interface Departure extends ScheduledTime {
   isLast: boolean;
 }
 
-export interface DepartureQuery {
+interface DepartureQuery {
   /** Usually `resolveLocation(...).stopIndexes`. */
   stopIndexes: readonly number[];
   date: ServiceDate;

@@ -1,5 +1,5 @@
 import { ABBREVIATIONS } from '../../lib/search/abbreviations';
-import { tokenize } from '../../lib/search/tokenize';
+import { tokenizeText } from '../../lib/search/tokenize';
 
 export interface NameWord {
   text: string;
@@ -20,10 +20,10 @@ const ACRONYMS = new Set('CUF EBI EBS EDA HDES SATA'.split(' '));
 const ROMAN_NUMERAL_PATTERN = /^X{0,3}(IX|IV|V?I{0,3})$/;
 
 /** The abbreviation table holds search tokens, which have no accents. */
-const ACCENTED_SPELLINGS = new Map(['São', 'Praça', 'Fábrica'].map((word) => [tokenize(word)[0], word]));
+const ACCENTED_SPELLINGS = new Map(['São', 'Praça', 'Fábrica'].map((word) => [tokenizeText(word)[0], word]));
 
 function toNameWord(text: string): NameWord {
-  return { text, token: tokenize(text).join(''), isAbbreviated: /\p{L}[.ºª]$|\.[ºª]$/u.test(text) };
+  return { text, token: tokenizeText(text).join(''), isAbbreviated: /\p{L}[.ºª]$|\.[ºª]$/u.test(text) };
 }
 
 function isParticle(word: NameWord | undefined): boolean {

@@ -1,4 +1,4 @@
-import { tokenize } from '../../lib/search/tokenize';
+import { tokenizeText } from '../../lib/search/tokenize';
 import type { ServiceDate } from '../../lib/timetable/calendar';
 import { serviceDateSchema } from '../../lib/timetable/datasetSchema';
 
@@ -8,13 +8,8 @@ export interface CellFormat<Value> {
   parse(text: string): Value | null;
 }
 
-/** Folds case, accents and punctuation, so that "Valid_From" and "valid from" compare equal. */
-export function toKey(text: string): string {
-  return tokenize(text).join(' ');
-}
-
 export function toSlug(name: string): string {
-  return tokenize(name).join('-');
+  return tokenizeText(name).join('-');
 }
 
 export function splitList(text: string): string[] {

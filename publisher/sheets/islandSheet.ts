@@ -1,8 +1,9 @@
 import type { z } from 'zod';
 
+import { normalizeName } from '../../lib/search/tokenize';
 import { provenanceSchema } from '../../lib/timetable/datasetSchema';
 import type { SourceMetadata } from '../source/sourceModel';
-import { createKeywordFormat, DATE_FORMAT, TEXT_FORMAT, toKey, type CellFormat } from './cellValues';
+import { createKeywordFormat, DATE_FORMAT, TEXT_FORMAT, type CellFormat } from './cellValues';
 import { listFilledCells, readSheet, type SheetDirectory } from './sheetFile';
 import { readFieldRecord } from './sheetRecord';
 
@@ -46,11 +47,11 @@ export async function readIslandSheet(
 ): Promise<SourceMetadata | null> {
   const sheet = await readSheet(directory, ISLAND_FILE, {
     description: 'a row "operator" with the name of the operator',
-    matches: (cells) => cells.slice(0, -1).some((cell) => toKey(cell) === 'operator'),
+    matches: (cells) => cells.slice(0, -1).some((cell) => normalizeName(cell) === 'operator'),
   });
   if (!sheet) return null;
 
-  const rows = sheet.rows.filter((row) => toKey(listFilledCells(row).join(' ')) !== 'field value');
+  const rows = sheet.rows.filter((row) => normalizeName(listFilledCells(row).join(' ')) !== 'field value');
   const record = readFieldRecord(rows, ISLAND_FILE, FIELD_NAMES, directory.diagnostics);
   const getWindowDate = (name: 'valid from' | 'valid to') =>
     isWindowRequired ? record.getRequired(name, DATE_FORMAT) : record.getOptional(name, DATE_FORMAT);

@@ -1,7 +1,8 @@
+import { normalizeName } from '../../lib/search/tokenize';
 import type { CsvRow } from '../source/csv';
 import type { Diagnostics } from '../source/diagnostics';
 import type { SourceLocation } from '../source/sourceModel';
-import { toKey, type CellFormat } from './cellValues';
+import { type CellFormat } from './cellValues';
 import { listFilledCells, readSheet, type SheetDirectory } from './sheetFile';
 
 interface Field {
@@ -51,7 +52,7 @@ const NAME_SYNONYMS = new Map([
 const EXTRA_CELL_HINT = 'quote a value that contains the separator';
 
 function findName<Name extends string>(names: readonly Name[], cell: string): Name | undefined {
-  const key = toKey(cell).replaceAll(' ', '');
+  const key = normalizeName(cell).replaceAll(' ', '');
   return names.find((name) => name.replaceAll(' ', '') === (NAME_SYNONYMS.get(key) ?? key));
 }
 
@@ -65,7 +66,7 @@ function reportUnknownName(
   location: SourceLocation,
   diagnostics: Diagnostics,
 ) {
-  const similarNames = absentNames.filter((name) => toKey(label).startsWith(name.slice(0, 3)));
+  const similarNames = absentNames.filter((name) => normalizeName(label).startsWith(name.slice(0, 3)));
   if (similarNames.length === 0) diagnostics.addWarning(location, 'Ignored an unknown field', label);
   else diagnostics.addError(location, `Unknown field; expected "${similarNames.join('" or "')}"`, label);
 }
@@ -88,7 +89,7 @@ export async function readColumnRecords<Name extends string>(
   const absentNames = names.filter((name) => !header.cells.some((cell) => findName([name], cell)));
   const indexByName = new Map<Name, number>();
   header.cells.forEach((cell, index) => {
-    if (cell === '' || toKey(cell) === 'notes') return;
+    if (cell === '' || normalizeName(cell) === 'notes') return;
     const name = findName(names, cell);
     const location = { file, line: header.line };
     if (!name) reportUnknownName(cell, absentNames, location, diagnostics);
@@ -123,7 +124,7 @@ export function readFieldRecord<Name extends string>(
     const location = { file, line: row.line };
     if (!name && text === '') {
       // "Valid to 2027-06-11" in one cell would otherwise pass as a title.
-      const absentName = absentNames.find((candidate) => toKey(label).startsWith(`${candidate} `));
+      const absentName = absentNames.find((candidate) => normalizeName(label).startsWith(`${candidate} `));
       if (absentName) diagnostics.addError(location, `"${absentName}" and its value need a cell each`, label);
     } else if (!name) {
       if (fields.size === 0) reportUnknownName(label, absentNames, location, diagnostics);

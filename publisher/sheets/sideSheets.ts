@@ -1,9 +1,9 @@
 import { readdir } from 'node:fs/promises';
 
+import { normalizeName } from '../../lib/search/tokenize';
 import { reportMisnamedFiles } from '../source/fileNames';
 import type { SourcePlace, SourceTimetable } from '../source/sourceModel';
 import { HOLIDAYS_FILE, readHolidaysSheet } from './calendarSheets';
-import { toKey } from './cellValues';
 import { ISLAND_FILE, readIslandSheet } from './islandSheet';
 import { PLACES_FILE, readPlacesSheet } from './networkSheets';
 import type { SheetDirectory } from './sheetFile';
@@ -13,16 +13,18 @@ const SIDE_SHEET_FILES = [ISLAND_FILE, PLACES_FILE, HOLIDAYS_FILE];
 
 /** A maintainer's place replaces the generated one of the same name or id, and inherits its stops by default. */
 function mergePlaces(sheetPlaces: SourcePlace[], generatedPlaces: SourcePlace[]): SourcePlace[] {
-  const generatedByName = new Map(generatedPlaces.map((place) => [toKey(place.name), place]));
-  const sheetNames = new Set(sheetPlaces.map((place) => toKey(place.name)));
+  const generatedByName = new Map(generatedPlaces.map((place) => [normalizeName(place.name), place]));
+  const sheetNames = new Set(sheetPlaces.map((place) => normalizeName(place.name)));
   const sheetIds = new Set(sheetPlaces.map((place) => place.id));
   return [
     ...sheetPlaces.map((place) => {
-      const generated = generatedByName.get(toKey(place.name));
+      const generated = generatedByName.get(normalizeName(place.name));
       const inheritsStops = generated && place.stopIds.length === 0 && place.kind !== 'sight';
       return inheritsStops ? { ...place, stopIds: generated.stopIds } : place;
     }),
-    ...generatedPlaces.filter((place) => !sheetNames.has(toKey(place.name)) && !sheetIds.has(place.id)),
+    ...generatedPlaces.filter(
+      (place) => !sheetNames.has(normalizeName(place.name)) && !sheetIds.has(place.id),
+    ),
   ];
 }
 

@@ -1,6 +1,6 @@
+import { normalizeName } from '../../lib/search/tokenize';
 import { groupBy, indexById } from '../collections';
 import type { SourceStop } from '../source/sourceModel';
-import { toKey } from './cellValues';
 
 /**
  * Returns the stop with exactly this id, or else every stop whose name or id matches in any letter case.
@@ -11,11 +11,11 @@ export type FindStops = (reference: string) => SourceStop[] | null;
 /** `rejectedReferences` holds the names and ids of the stop rows that have an error. */
 export function createStopLookup(stops: SourceStop[], rejectedReferences: string[] = []): FindStops {
   const stopsById = groupBy(stops, (stop) => stop.id);
-  const stopsByIdKey = groupBy(stops, (stop) => toKey(stop.id));
-  const stopsByNameKey = groupBy(stops, (stop) => toKey(stop.name));
-  const rejectedKeys = new Set(rejectedReferences.map(toKey).filter((key) => key !== ''));
+  const stopsByIdKey = groupBy(stops, (stop) => normalizeName(stop.id));
+  const stopsByNameKey = groupBy(stops, (stop) => normalizeName(stop.name));
+  const rejectedKeys = new Set(rejectedReferences.map(normalizeName).filter((key) => key !== ''));
   return (reference) => {
-    const key = toKey(reference);
+    const key = normalizeName(reference);
     if (rejectedKeys.has(key)) return null;
     const matches = [...(stopsByNameKey.get(key) ?? []), ...(stopsByIdKey.get(key) ?? [])];
     return stopsById.get(reference)?.slice(0, 1) ?? [...indexById(matches).values()];

@@ -1,9 +1,10 @@
+import { normalizeName } from '../../lib/search/tokenize';
 import type { ValidityWindow } from '../../lib/timetable/calendar';
 import { checkStopTimeCount } from '../limits';
 import type { CsvRow } from '../source/csv';
 import { SourceError, type Diagnostics } from '../source/diagnostics';
 import type { SourceTrip } from '../source/sourceModel';
-import { createKeywordFormat, DATE_FORMAT, TEXT_FORMAT, toKey, toSlug, type CellFormat } from './cellValues';
+import { createKeywordFormat, DATE_FORMAT, TEXT_FORMAT, toSlug, type CellFormat } from './cellValues';
 import { formatDaysRule, type DaysRule } from './daysCell';
 import type { SheetCalendars } from './sheetCalendars';
 import { listFilledCells, readSheet, type Sheet, type SheetDirectory } from './sheetFile';
@@ -29,7 +30,7 @@ const FIELD_NAMES = ['line', 'direction', 'valid from', 'valid to'] as const;
 const DIRECTION_FORMAT = createKeywordFormat(['outbound', 'inbound']);
 
 function hasLabel(cells: string[], label: string): boolean {
-  return toKey(cells.find((cell) => cell !== '') ?? '') === label;
+  return normalizeName(cells.find((cell) => cell !== '') ?? '') === label;
 }
 
 function readTableFields(
@@ -152,7 +153,7 @@ export async function readTableSheet(file: string, context: TableContext): Promi
       routeId,
       directionId,
       calendarId: context.calendars.registerCalendar(rule, tableWindow, location),
-      headsign: toKey(headsign) === '' ? null : headsign,
+      headsign: normalizeName(headsign) === '' ? null : headsign,
       calls,
       callsFile: file,
       location,

@@ -2,14 +2,20 @@ import { fireEvent, screen } from 'expo-router/testing-library';
 
 import { advanceTimers } from './renderApp';
 
-/** Presses the first button whose label matches `name`, and lets the next screen load. */
+/** Presses the button whose label matches `name`, and lets the next screen load. */
 export async function pressButton(name: string | RegExp) {
-  fireEvent.press((await screen.findAllByRole('button', { name }))[0]);
+  fireEvent.press(await screen.findByRole('button', { name }));
   await advanceTimers(50);
 }
 
 export async function typeSearchText(text: string) {
   fireEvent.changeText(await screen.findByLabelText('Search places'), text);
+  await advanceTimers(50);
+}
+
+/** On iOS the selected Plan tab is a button of the same name. */
+export async function submitPlanForm() {
+  fireEvent.press(screen.getByRole('button', { name: 'Plan', selected: false }));
   await advanceTimers(50);
 }
 
@@ -21,9 +27,9 @@ export async function planBetween(originName: string, destinationName: string) {
   ] as const) {
     await pressButton(fieldLabel);
     await typeSearchText(name);
-    await pressButton(new RegExp(`^${name},`));
+    await pressButton(new RegExp(`^${name}, Locality`));
   }
-  await pressButton('Plan');
+  await submitPlanForm();
 }
 
 export function getItineraryLabels(): string[] {

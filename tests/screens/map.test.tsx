@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from 'expo-router/testing-library';
+import { act, screen } from 'expo-router/testing-library';
 import { Share } from 'react-native';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
@@ -7,6 +7,7 @@ import { TAB_ROLE } from '../../components/ui/Touchable';
 import { FakeStore } from '../../dev/billing/fakeStore';
 import type { TileSource } from '../../lib/map/tileSource';
 import { advanceTimers, getPublishedDataset, renderApp } from '../harness';
+import { pressButton } from '../harness/planningSteps';
 import { getItineraryMapUrl } from '../harness/mapLinks';
 
 const ISLAND_MAP_URL = '/map?subject=island&islandId=pico';
@@ -15,17 +16,12 @@ const ITINERARY_MAP_URL = getItineraryMapUrl(getPublishedDataset('pico'), 'madal
 const UNAVAILABLE_MESSAGE = 'Purchases are unavailable right now';
 const WITH_PASS = { settings: { passOwned: true } };
 
-async function pressButton(name: string | RegExp): Promise<void> {
-  fireEvent.press(await screen.findByRole('button', { name }));
-  await advanceTimers(50);
-}
-
 function queryInteractiveMap() {
   return screen.queryByLabelText(/^Interactive map of/);
 }
 
 describe('without the pass', () => {
-  test('acceptance 9: View on map shows the unlock card and no interactive map', async () => {
+  it('acceptance 9: View on map shows the unlock card and no interactive map', async () => {
     await renderApp({ url: ITINERARY_MAP_URL.replace('/map', '/itinerary') });
     await pressButton('View on map');
     expect(screen.getByRole('heading', { name: 'Unlock full map' })).toBeOnTheScreen();
@@ -33,7 +29,7 @@ describe('without the pass', () => {
     expect(queryInteractiveMap()).toBeNull();
   });
 
-  test.each([ISLAND_MAP_URL, STOP_MAP_URL, '/map?subject=route&islandId=pico&routeId=1&passOwned=true'])(
+  it.each([ISLAND_MAP_URL, STOP_MAP_URL, '/map?subject=route&islandId=pico&routeId=1&passOwned=true'])(
     'the link %s opens no interactive map and requests no tile',
     async (url) => {
       const tileSource = { attribution: 'Test tiles', fetchTile: jest.fn() };
@@ -44,7 +40,7 @@ describe('without the pass', () => {
     },
   );
 
-  test('a stop of the list shares its coordinates', async () => {
+  it('a stop of the list shares its coordinates', async () => {
     const shareSpy = jest.spyOn(Share, 'share').mockResolvedValue({ action: 'sharedAction' });
     await renderApp({ url: STOP_MAP_URL });
     await pressButton('Share the coordinates of Madalena');
@@ -53,7 +49,7 @@ describe('without the pass', () => {
     });
   });
 
-  test.each(['/map', '/map?subject=route&islandId=pico&routeId=99'])(
+  it.each(['/map', '/map?subject=route&islandId=pico&routeId=99'])(
     'the link %s is not found',
     async (url) => {
       await renderApp({ url });
@@ -63,7 +59,7 @@ describe('without the pass', () => {
 });
 
 describe('the pass', () => {
-  test('acceptance 10: after a purchase and a reinstall, Restore unlocks the interactive map', async () => {
+  it('acceptance 10: after a purchase and a reinstall, Restore unlocks the interactive map', async () => {
     const app = await renderApp({ url: ISLAND_MAP_URL });
     await pressButton('Get the pass');
     expect(queryInteractiveMap()).toBeOnTheScreen();
@@ -77,7 +73,7 @@ describe('the pass', () => {
     expect(queryInteractiveMap()).toBeOnTheScreen();
   });
 
-  test('More sells the pass, and it works offline after a restart', async () => {
+  it('More sells the pass, and it works offline after a restart', async () => {
     const app = await renderApp({ url: '/more' });
     await pressButton('Get the pass');
     expect(screen.getByText('Full map unlocked')).toBeOnTheScreen();
@@ -87,7 +83,7 @@ describe('the pass', () => {
     expect(queryInteractiveMap()).toBeOnTheScreen();
   });
 
-  test('cancelling is silent', async () => {
+  it('cancelling is silent', async () => {
     const app = await renderApp({ url: ISLAND_MAP_URL });
     app.store.outcome = 'cancelled';
     await pressButton('Get the pass');
@@ -95,7 +91,7 @@ describe('the pass', () => {
     expect(screen.getByRole('button', { name: 'Get the pass' })).toBeEnabled();
   });
 
-  test.each([
+  it.each([
     ['Get the pass', 'unavailable', UNAVAILABLE_MESSAGE],
     ['Get the pass', 'notOwned', /has not confirmed the purchase/],
     ['Restore purchase', 'notOwned', /No pass was found/],
@@ -107,7 +103,7 @@ describe('the pass', () => {
     expect(queryInteractiveMap()).toBeNull();
   });
 
-  test('without billing the card says so, offers no purchase, and the list stays', async () => {
+  it('without billing the card says so, offers no purchase, and the list stays', async () => {
     const billing = Object.assign(new FakeStore(), { outcome: 'unavailable' as const });
     await renderApp({ url: ISLAND_MAP_URL, dependencies: { billing } });
     expect(await screen.findByText(UNAVAILABLE_MESSAGE)).toBeOnTheScreen();
@@ -115,7 +111,7 @@ describe('the pass', () => {
     expect(screen.getByRole('button', { name: 'Aeroporto' })).toBeOnTheScreen();
   });
 
-  test.each(['unavailable', 'notOwned'] as const)(
+  it.each(['unavailable', 'notOwned'] as const)(
     'a restore that is %s keeps an owned pass',
     async (outcome) => {
       const app = await renderApp({ ...WITH_PASS, url: '/more' });
@@ -128,7 +124,7 @@ describe('the pass', () => {
 });
 
 describe('the full map', () => {
-  test('a stop of the list opens its next departures, and closing returns to the overview', async () => {
+  it('a stop of the list opens its next departures, and closing returns to the overview', async () => {
     await renderApp({ ...WITH_PASS, url: ITINERARY_MAP_URL });
     await pressButton('Show the list of stops');
     await pressButton(/^Criação Velha, about/);
@@ -138,7 +134,7 @@ describe('the full map', () => {
     expect(screen.getByRole('heading', { name: 'Madalena to Lajes do Pico' })).toBeOnTheScreen();
   });
 
-  test('a tap away from every stop closes the sheet of a stop', async () => {
+  it('a tap away from every stop closes the sheet of a stop', async () => {
     await renderApp({ ...WITH_PASS, url: STOP_MAP_URL });
     expect(screen.getByRole('heading', { name: 'Madalena' })).toBeOnTheScreen();
     const tapEvents = [State.BEGAN, State.ACTIVE, State.END].map((state) => ({ state, x: -500, y: -500 }));
@@ -147,12 +143,12 @@ describe('the full map', () => {
     expect(screen.getByRole('heading', { name: 'Pico' })).toBeOnTheScreen();
   });
 
-  test('a sample timetable is marked', async () => {
+  it('a sample timetable is marked', async () => {
     await renderApp({ ...WITH_PASS, islands: ['graciosa'], url: '/map?subject=island&islandId=graciosa' });
     expect(screen.getByText('Sample timetable, not for travel')).toBeOnTheScreen();
   });
 
-  test('a build without a tile provider offers nothing to save', async () => {
+  it('a build without a tile provider offers nothing to save', async () => {
     await renderApp({ ...WITH_PASS, url: ISLAND_MAP_URL });
     expect(queryInteractiveMap()).toBeOnTheScreen();
     expect(screen.queryByText('Save map for offline')).toBeNull();
@@ -171,7 +167,7 @@ describe('offline maps', () => {
     return { app, fetchTile };
   }
 
-  test('a download can be stopped and resumed, and More shows its size and deletes it', async () => {
+  it('a download can be stopped and resumed, and More shows its size and deletes it', async () => {
     const { app } = await renderWithTiles('/more');
     await pressButton(/^Save map for offline, About \d+\.\d MB/);
     await advanceTimers(10 * TILE_DELAY_MILLISECONDS);
@@ -187,14 +183,14 @@ describe('offline maps', () => {
     expect([...app.fileStorage.files.keys()].filter((path) => path.startsWith('tiles/'))).toEqual([]);
   });
 
-  test('a failed download says so and offers to resume', async () => {
+  it('a failed download says so and offers to resume', async () => {
     const { fetchTile } = await renderWithTiles('/more');
     fetchTile.mockRejectedValue(new Error('Network Error'));
     await pressButton(/^Save map for offline/);
     expect(screen.getByRole('button', { name: /^Resume saving the map, Saving stopped/ })).toBeOnTheScreen();
   });
 
-  test('the map credits its provider, and offline asks for a connection to save', async () => {
+  it('the map credits its provider, and offline asks for a connection to save', async () => {
     const { app } = await renderWithTiles('/map?subject=island&islandId=graciosa');
     await app.setOnline(false);
     expect(screen.getByText('Test tiles')).toBeOnTheScreen();

@@ -1,7 +1,13 @@
 import { fireEvent, screen } from 'expo-router/testing-library';
 
 import { getPublishedDataset, pickDate, renderApp } from '../harness';
-import { getItineraryLabels, planBetween, pressButton, typeSearchText } from '../harness/planningSteps';
+import {
+  getItineraryLabels,
+  planBetween,
+  pressButton,
+  submitPlanForm,
+  typeSearchText,
+} from '../harness/planningSteps';
 
 describe('the Island chooser', () => {
   it('acceptance 1: downloads Pico on first launch and opens Plan with Pico leading the suggestions', async () => {
@@ -90,7 +96,7 @@ describe('Plan', () => {
   it('asks for the origin when the form is empty', async () => {
     await renderApp();
 
-    await pressButton('Plan');
+    await submitPlanForm();
 
     expect(screen.getByText('Where from?')).toBeOnTheScreen();
   });

@@ -78,7 +78,7 @@ describe('Results', () => {
     await renderApp(SUNDAY_ON_FAIAL);
 
     await pressButton('Pick another day type');
-    await pressButton(/^Saturday/);
+    await pressButton('Saturday, Saturday 23 January');
 
     expect(screen.getByText('Saturday 23 January · all day')).toBeOnTheScreen();
   });

@@ -3,14 +3,11 @@ import { fireEvent, screen } from 'expo-router/testing-library';
 import { TAB_ROLE } from '../../components/ui/Touchable';
 import { buildLargeGridDataset, buildTwoPeriodDataset } from '../builders/gridDatasetBuilder';
 import { renderApp } from '../harness';
+import { pressButton } from '../harness/planningSteps';
 
 const PICO_ROUTE_URL = '/routes/detail?islandId=pico&routeId=2';
 const BUILT_ROUTE_URL = '/routes/detail?islandId=pico&routeId=1';
 const ANY_TIME = /\d\d:\d\d/;
-
-function pressButton(name: string | RegExp): void {
-  fireEvent.press(screen.getByRole('button', { name }));
-}
 
 function selectTab(name: string): void {
   fireEvent.press(screen.getByRole(TAB_ROLE, { name }));
@@ -21,7 +18,7 @@ describe('Routes', () => {
     await renderApp({ url: '/routes' });
     expect(screen.getAllByRole('button', { name: /^Route \d/ })).toHaveLength(2);
 
-    pressButton(/^Route 2, .*Every day$/);
+    await pressButton(/^Route 2, .*Every day$/);
 
     expect(await screen.findByText('Towards Ribeirinha')).toBeOnTheScreen();
     expect(screen.getByRole(TAB_ROLE, { name: 'Routes' })).toBeSelected();
@@ -42,7 +39,7 @@ describe('Routes', () => {
     fireEvent.changeText(screen.getByLabelText('Filter routes'), 'Lisboa');
     expect(screen.getByText('No matching route')).toBeOnTheScreen();
 
-    pressButton('Show all routes');
+    await pressButton('Show all routes');
 
     expect(screen.getAllByRole('button', { name: /^Route \d/ })).toHaveLength(2);
   });
@@ -89,7 +86,7 @@ describe('Route detail', () => {
   it('switches direction', async () => {
     await renderApp({ url: PICO_ROUTE_URL });
 
-    pressButton('Towards Ribeirinha. Switch direction');
+    await pressButton('Towards Ribeirinha. Switch direction');
 
     expect(screen.getByText('Towards Madalena')).toBeOnTheScreen();
     expect(screen.getByText('13:10')).toBeOnTheScreen();
@@ -104,7 +101,7 @@ describe('Route detail', () => {
     await renderApp({ url: PICO_ROUTE_URL });
     selectTab('Sunday');
 
-    pressButton('Candelária');
+    await pressButton('Candelária');
 
     expect(await screen.findByRole('heading', { name: 'Sunday 17 January' })).toBeOnTheScreen();
   });
@@ -119,7 +116,7 @@ describe('Route detail', () => {
     await renderApp({ islands: [buildTwoPeriodDataset()], url: BUILT_ROUTE_URL });
     expect(screen.queryByText('10:30')).toBeNull();
 
-    pressButton('Show new times');
+    await pressButton('Show new times');
 
     expect(screen.getByText('Timetable for 1 February 2027.')).toBeOnTheScreen();
     expect(screen.getByText('10:30')).toBeOnTheScreen();
@@ -146,7 +143,7 @@ describe('Route detail', () => {
     expect(screen.getByText('This timetable starts on 1 January 2027')).toBeOnTheScreen();
     expect(screen.queryByText(ANY_TIME)).toBeNull();
 
-    pressButton('Show times from 1 Jan');
+    await pressButton('Show times from 1 Jan');
 
     expect(screen.getByText('10:00')).toBeOnTheScreen();
   });

@@ -3,6 +3,7 @@ import { fireEvent, screen } from 'expo-router/testing-library';
 import { TAB_ROLE } from '../../components/ui/Touchable';
 import { buildDataset, type DatasetOptions } from '../builders/datasetBuilder';
 import { pickDate, renderApp, type RenderAppOptions } from '../harness';
+import { pressButton } from '../harness/planningSteps';
 
 const TRIPS: DatasetOptions['trips'] = [
   { calls: ['Madalena 08:00', 'Monte 08:10', 'Lajes 09:00'] },
@@ -19,10 +20,6 @@ function renderStop(datasetOptions: Partial<DatasetOptions> = {}, appOptions: Re
     isOnline: false,
     ...appOptions,
   });
-}
-
-function pressButton(name: string | RegExp): void {
-  fireEvent.press(screen.getByRole('button', { name }));
 }
 
 function listDepartureLabels(): string[] {
@@ -49,7 +46,7 @@ describe('Stop detail', () => {
   it('shows earlier departures on request', async () => {
     await renderStop();
 
-    pressButton('Show 1 earlier');
+    await pressButton('Show 1 earlier');
 
     expect(listDepartureLabels()[0]).toBe('about 8:10, Departed, Route 1 to Lajes');
   });
@@ -57,7 +54,7 @@ describe('Stop detail', () => {
   it('lists a picked date whole, without countdowns', async () => {
     await renderStop();
 
-    pressButton(/^Date:/);
+    await pressButton(/^Date:/);
     await pickDate('2027-01-20');
 
     expect(listDepartureLabels()).toHaveLength(3);
@@ -135,7 +132,7 @@ describe('Stop detail', () => {
   it('saves the stop with the star, and undoes a removal', async () => {
     await renderStop();
 
-    pressButton(/^Save /);
+    await pressButton(/^Save /);
     fireEvent.press(await screen.findByRole('button', { name: /^Remove .* from saved places$/ }));
     fireEvent.press(await screen.findByRole('button', { name: 'Undo' }));
 
@@ -148,7 +145,7 @@ describe('Stop detail', () => {
   ])('fills the Plan form with "%s"', async (buttonName, fieldName) => {
     await renderStop();
 
-    pressButton(buttonName);
+    await pressButton(buttonName);
 
     expect(await screen.findByRole('button', { name: fieldName })).toBeOnTheScreen();
   });
@@ -156,9 +153,9 @@ describe('Stop detail', () => {
   it("opens a departure's route, and returns with Back", async () => {
     await renderStop();
 
-    pressButton(/^about 9:42/);
+    await pressButton(/^about 9:42/);
     expect(await screen.findByRole('heading', { name: 'Line 1' })).toBeOnTheScreen();
-    pressButton('Back');
+    await pressButton('Back');
 
     expect(await screen.findByRole('heading', { name: 'Monte' })).toBeOnTheScreen();
   });

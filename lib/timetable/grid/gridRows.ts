@@ -3,7 +3,7 @@ import { getStopGroup } from '../stopGroups';
 import type { Timetable } from '../timetable';
 import { alignSequence, mergeStopOrder } from './stopOrder';
 
-export interface GridRows {
+interface GridRows {
   /** A loop lists a stop once per visit. Same-name stops are represented by their group's stop. */
   stops: Stop[];
   /** For each given trip, the index in `stops` of each call. Trips with the same stops share one array. */
