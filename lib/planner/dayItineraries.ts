@@ -7,7 +7,7 @@ import { resolveEndpoints, type EndpointPair } from './endpoints';
 import type { Path } from './pathSelection';
 import { searchPaths } from './rangeSearch';
 import { compareLatestDepartures } from './ranking';
-import { MIN_TRANSFER_MINUTES } from './raptor';
+import { MIN_TRANSFER_MINUTES } from './limits';
 import type { DayQuery, DaySummary, Itinerary } from './types';
 
 /** Lists the paths that leave on `date` or on one of its night trips. */

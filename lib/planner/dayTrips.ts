@@ -23,7 +23,7 @@ import {
 import type { Path, PathContext } from './pathSelection';
 import { searchPaths } from './rangeSearch';
 import { compareLatestDepartures } from './ranking';
-import { MAX_MINUTES } from './raptor';
+import { MAX_MINUTES } from './limits';
 import type { DayTrip, DayTripItineraries, DayTripQuery } from './types';
 
 const MIN_STAY_MINUTES = 60;
@@ -74,6 +74,7 @@ function summarizeDayTrip(place: Place, itineraries: DayTripItineraries): DayTri
   };
 }
 
+/** A place that shares a stop with the origin is no day trip, although `planTrip` can ride to its centre. */
 function isBusNeeded(origin: Endpoint, destination: Endpoint): boolean {
   return !hasSharedStop(origin.location, destination.location) && !findDirectWalk(origin, destination);
 }

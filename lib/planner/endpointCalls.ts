@@ -1,4 +1,5 @@
 import type { Endpoint, StopLink } from './endpoints';
+import { MAX_MINUTES } from './limits';
 import { findLatestRow, NO_ROW, type Network } from './network';
 
 /** A call at which the first bus can be boarded, or the last bus left. */
@@ -78,4 +79,18 @@ export function listBoardingCalls(
 /** A bus is never left at a locality's outer stop while a more central one is still ahead. */
 export function listAlightingCalls(network: Network, destination: Endpoint): EndpointCalls {
   return listEndpointCalls(network, destination, network.dropOffCalls, -1, ({ lastRow }) => lastRow);
+}
+
+/** Rounds `departureBound` up to the minute before the origin's next departure, or `MAX_MINUTES` without one. */
+export function tightenDepartureBound(
+  network: Network,
+  boardingCalls: EndpointCall[],
+  departureBound: number,
+): number {
+  const { departureMinutes, callCounts } = network;
+  return boardingCalls.reduce((bound, { call, link, lastRow }) => {
+    const row =
+      findLatestRow(network, departureMinutes, call, departureBound + link.walkMinutes) + callCounts[call];
+    return row > lastRow ? bound : Math.min(bound, departureMinutes[row] - link.walkMinutes - 1);
+  }, MAX_MINUTES);
 }

@@ -6,7 +6,7 @@ import { buildBusItinerary, buildBusLeg, buildWalkItinerary, measureTransferWalk
 import { getStopRef, resolveEndpoints, type EndpointPair } from './endpoints';
 import { parseItineraryId, type ItineraryKey } from './itineraryId';
 import type { Ride } from './pathSelection';
-import { MIN_TRANSFER_MINUTES } from './raptor';
+import { MIN_TRANSFER_MINUTES } from './limits';
 import type { DayQuery, Itinerary } from './types';
 
 function isScheduledRide(timetable: Timetable, date: ServiceDate, ride: Ride): boolean {

@@ -1,3 +1,4 @@
+import { MAX_BUS_COUNT } from './limits';
 import type { Ride } from './pathSelection';
 
 /** Everything that `findItinerary` needs to rebuild an itinerary of a known date and pair of locations. */
@@ -9,7 +10,7 @@ export interface ItineraryKey {
   departureMinutes: number;
 }
 
-const ID_PATTERN = /^(?:s(\d+))?t(-?\d+)((?:_\d+\.[01]\.\d+\.\d+){0,3})$/;
+const ID_PATTERN = /^(?:s(\d+))?t(-?\d+)((?:_\d+\.[01]\.\d+\.\d+)*)$/;
 
 /** The id is safe in a link, for example "t600_14.0.0.9_52.0.3.7". */
 export function formatItineraryId({ startStopIndex, rides, departureMinutes }: ItineraryKey): string {
@@ -24,6 +25,7 @@ export function parseItineraryId(itineraryId: string): ItineraryKey | null {
   const match = ID_PATTERN.exec(itineraryId);
   if (!match) return null;
   const rideIds = match[3].split('_').slice(1);
+  if (rideIds.length > MAX_BUS_COUNT) return null;
   return {
     startStopIndex: match[1] === undefined ? null : Number(match[1]),
     rides: rideIds.map((rideId) => {

@@ -1,7 +1,8 @@
 import { CALL_DROP_OFF } from '../timetable/callTable';
 import type { EndpointCall } from './endpointCalls';
+import { MIN_TRANSFER_MINUTES } from './limits';
 import { getRunAtRow, NO_ROW, type Network, type Run } from './network';
-import { MIN_TRANSFER_MINUTES, type RaptorState, type Round } from './raptor';
+import type { RaptorState, Round } from './raptor';
 
 // Reads runs back out of RAPTOR's labels, going forward from the origin.
 

@@ -1,21 +1,23 @@
 import { forEachArrivalMinute, type Arrival } from './arrivalQueue';
 import { type EndpointCalls } from './endpointCalls';
 import { listLatestFirstBuses } from './labelledRuns';
+import { MAX_BUS_COUNT, MAX_MINUTES, MIN_MINUTES } from './limits';
 import { mirrorCall, mirrorNetwork, mirrorRow } from './mirrorNetwork';
 import { getRunAtRow, NO_ROW, type Network, type Run } from './network';
+import { createFullReach, type Reach } from './originReach';
 import { selectPath, type Path, type PathContext } from './pathSelection';
-import { compareLatestDepartures } from './ranking';
-import { addArrival, createRaptorState, MAX_MINUTES, MIN_MINUTES, type RaptorState } from './raptor';
+import { compareItineraries, compareLatestDepartures } from './ranking';
+import { addArrival, createRaptorState, type RaptorState } from './raptor';
 
 /** The labels of one range search from or to a fixed endpoint, for every other stop at once. */
-export interface OneToAllLabels {
+interface OneToAllLabels {
   state: RaptorState;
   /** Indexed by the trace's `arrivalIndexes`. */
   arrivals: { minutes: number; row: number }[];
 }
 
 /** The best times that the labels allow, and runs that achieve them. */
-export interface Proposal {
+interface Proposal {
   departureMinutes: number;
   arrivalMinutes: number;
   /** Null when the labels do not record them. */
@@ -29,8 +31,9 @@ function searchAll(
   endMinutes: number,
   isUsable: (arrival: Arrival) => boolean,
 ): OneToAllLabels {
+  const reaches = new Array<Reach>(MAX_BUS_COUNT).fill(createFullReach(network));
   const labels: OneToAllLabels = {
-    state: createRaptorState(network, { departureBound: startMinutes - 1, hasTrace: true }),
+    state: createRaptorState(network, reaches, { departureBound: startMinutes - 1, hasTrace: true }),
     arrivals: [],
   };
   forEachArrivalMinute(network, calls, startMinutes, endMinutes, (minutes, arrivals) => {
@@ -73,6 +76,7 @@ function readLabel({ state, arrivals }: OneToAllLabels, roundIndex: number, call
   const { latestRows, trace } = state.rounds[roundIndex];
   const { nextBusRows, arrivalIndexes } = trace!;
   const arrival = arrivals[arrivalIndexes[call]];
+  // The trace names the bus, the next bus and the last bus, so it covers a `MAX_BUS_COUNT` of up to 3.
   const rows = [latestRows[call], nextBusRows[call], arrival.row].slice(0, roundIndex + 1);
   return { endMinutes: arrival.minutes, runs: rows.map((row) => getRunAtRow(state.network, row)) };
 }
@@ -95,7 +99,7 @@ export function proposeLatestDeparture(labels: OneToAllLabels, context: PathCont
 /** Proposes the earliest arrival at `context.alightingCalls`, with the fewest buses and the latest departure. */
 export function proposeEarliestArrival(labels: OneToAllLabels, context: PathContext): Proposal | null {
   const { network, alightingCalls } = context;
-  let best: (Proposal & { runs: Run[] }) | null = null;
+  let best: (Proposal & { transferCount: number }) | null = null;
   for (const [roundIndex, { latestRows, departureBound }] of labels.state.rounds.entries()) {
     for (const { call, link } of alightingCalls.all) {
       const mirroredCall = mirrorCall(network, call);
@@ -105,13 +109,8 @@ export function proposeEarliestArrival(labels: OneToAllLabels, context: PathCont
       if (-arrivalMinutes <= departureBound || arrivalMinutes > (best?.arrivalMinutes ?? Infinity)) continue;
 
       const { endMinutes, runs } = readLabel(labels, roundIndex, mirroredCall);
-      const departureMinutes = -endMinutes;
-      const order: number = best
-        ? arrivalMinutes - best.arrivalMinutes ||
-          runs.length - best.runs.length ||
-          best.departureMinutes - departureMinutes
-        : -1;
-      if (order < 0) best = { departureMinutes, arrivalMinutes, runs: runs.reverse() };
+      const times = { departureMinutes: -endMinutes, arrivalMinutes, transferCount: roundIndex };
+      if (!best || compareItineraries(times, best) < 0) best = { ...times, runs: runs.reverse() };
     }
   }
   return best;

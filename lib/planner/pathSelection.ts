@@ -2,7 +2,7 @@ import { CALL_DROP_OFF, CALL_PICKUP } from '../timetable/callTable';
 import type { EndpointCalls } from './endpointCalls';
 import type { StopLink } from './endpoints';
 import type { DatedTrip, Network, Run } from './network';
-import { MAX_MINUTES, MIN_TRANSFER_MINUTES } from './raptor';
+import { MAX_MINUTES, MIN_TRANSFER_MINUTES } from './limits';
 import type { Walk } from './walking';
 
 export interface Ride extends DatedTrip {
@@ -188,5 +188,5 @@ export function selectPath(context: PathContext, runs: Run[]): Path | null {
     const rides = listRides(runs, boarding, callIndex);
     best = { originLink, rides, destinationLink: link, departureMinutes, arrivalMinutes, walkMeters };
   }
-  return best?.originLink.stopIndex === best?.destinationLink.stopIndex ? null : best;
+  return best && best.originLink.stopIndex !== best.destinationLink.stopIndex ? best : null;
 }

@@ -19,27 +19,20 @@ import type { Network } from './network';
 import type { Path } from './pathSelection';
 import { searchPaths } from './rangeSearch';
 import { compareItineraries, compareLatestDepartures } from './ranking';
-import { MIN_MINUTES } from './raptor';
+import { MIN_MINUTES } from './limits';
 import type { DatedItinerary, PlanQuery, PlanResult } from './types';
 
 export const MAX_ITINERARY_COUNT = 8;
 
+// These affect only the speed of "arrive by", which repeats its search each time that it widens the window.
 const INITIAL_WINDOW_MINUTES = 180;
-const WINDOW_MARGIN_FACTOR = 1.15;
+const MIN_WINDOW_GROWTH_FACTOR = 1.5;
+const MAX_WINDOW_GROWTH_FACTOR = 4;
 
-/** Extrapolates the rate of `paths`, the latest first, to the start of a window that has `pathCount` of them. */
-function estimateWindowStart(
-  paths: Path[],
-  pathCount: number,
-  startMinutes: number,
-  deadlineMinutes: number,
-) {
-  const windowMinutes = deadlineMinutes - startMinutes;
-  if (paths.length < 2) return startMinutes - 3 * windowMinutes;
-  const spanMinutes = paths[0].departureMinutes - startMinutes + 1;
-  const missingMinutes =
-    (spanMinutes / (paths.length - 0.5)) * (pathCount - paths.length) * WINDOW_MARGIN_FACTOR;
-  return startMinutes - Math.ceil(Math.max(missingMinutes, windowMinutes / 3));
+/** Returns the factor by which a window with `foundCount` paths must grow to hold `pathCount`, and one to spare. */
+function estimateWindowGrowth(foundCount: number, pathCount: number): number {
+  const factor = (pathCount + 1) / foundCount;
+  return Math.min(Math.max(factor, MIN_WINDOW_GROWTH_FACTOR), MAX_WINDOW_GROWTH_FACTOR);
 }
 
 /** Widens a window of departures before `deadlineMinutes` until it holds `pathCount` paths or the whole day. */
@@ -50,8 +43,9 @@ function searchLatestPaths(
   deadlineMinutes: number,
   pathCount: number,
 ): Path[] {
-  let startMinutes = deadlineMinutes - INITIAL_WINDOW_MINUTES;
+  let windowMinutes = INITIAL_WINDOW_MINUTES;
   for (;;) {
+    const startMinutes = deadlineMinutes - windowMinutes;
     const isWholeDay = startMinutes <= 0;
     const paths = searchPaths(timetable, network, endpoints, {
       minDepartureMinutes: MIN_MINUTES,
@@ -60,7 +54,7 @@ function searchLatestPaths(
       windowStartMinutes: isWholeDay ? MIN_MINUTES : startMinutes,
     }).sort(compareLatestDepartures);
     if (isWholeDay || paths.length >= pathCount) return paths.slice(0, pathCount);
-    startMinutes = estimateWindowStart(paths, pathCount, startMinutes, deadlineMinutes);
+    windowMinutes = Math.ceil(windowMinutes * estimateWindowGrowth(paths.length, pathCount));
   }
 }
 

@@ -1,12 +1,13 @@
 import type { Timetable } from '../timetable/timetable';
 import { forEachArrivalMinute, type Arrival } from './arrivalQueue';
-import { listAlightingCalls, listBoardingCalls } from './endpointCalls';
+import { listAlightingCalls, listBoardingCalls, tightenDepartureBound } from './endpointCalls';
 import type { EndpointPair } from './endpoints';
 import { listLatestFirstBuses, listRunSequences, type FirstBus } from './labelledRuns';
+import { MAX_MINUTES, MIN_MINUTES } from './limits';
 import type { DatedTrip, Network } from './network';
-import { pruneToOrigin, tightenDepartureBound } from './originPruning';
+import { measureOriginReaches } from './originReach';
 import { selectPath, type Path, type PathContext } from './pathSelection';
-import { addArrival, createRaptorState, MAX_MINUTES, MIN_MINUTES, type RaptorState } from './raptor';
+import { addArrival, createRaptorState, type RaptorState } from './raptor';
 
 export interface SearchOptions {
   /** Applies before duplicates are removed. See `PathContext`. */
@@ -62,6 +63,8 @@ function findBestPath(search: Search, firstBuses: FirstBus[], busCount: number, 
 function findLatestPath(search: Search, busCount: number, arrivalMinutes: number): Path | null {
   const { state, context } = search;
   let firstBuses = listLatestFirstBuses(state, context.boardingCalls.all, busCount - 1, MAX_MINUTES);
+  // An unconfirmed departure stays on offer, because a later arrival can confirm it.
+  state.rounds[busCount - 1].isOriginImproved = firstBuses.length > 0;
   while (firstBuses.length > 0) {
     const path = findBestPath(search, firstBuses, busCount, arrivalMinutes);
     if (path) return path;
@@ -96,8 +99,8 @@ export function searchPaths(
   };
   const boardingCalls = context.boardingCalls.all;
   const initialBound = tightenDepartureBound(network, boardingCalls, windowStartMinutes - 1);
-  const state = createRaptorState(network, { departureBound: initialBound, hasTrace: false });
-  pruneToOrigin(state, boardingCalls);
+  const reaches = measureOriginReaches(network, boardingCalls);
+  const state = createRaptorState(network, reaches, { departureBound: initialBound, hasTrace: false });
   const search = { timetable, context, state, excludedTrip };
   const { rounds } = state;
   const maxDurationMinutes = directWalk?.walkMinutes ?? MAX_MINUTES;
@@ -114,7 +117,7 @@ export function searchPaths(
     for (let roundIndex = 0; roundIndex < rounds.length; roundIndex++) {
       const round = rounds[roundIndex];
       if (round.departureBound < departureBound) round.departureBound = departureBound;
-      const path = findLatestPath(search, roundIndex + 1, minutes);
+      const path = round.isOriginImproved && findLatestPath(search, roundIndex + 1, minutes);
       if (!path) continue;
       paths.push(path);
       // No path still to be found arrives earlier, so this one dominates all that leave no later with no fewer buses.

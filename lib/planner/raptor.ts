@@ -1,24 +1,21 @@
 import { CALL_PICKUP } from '../timetable/callTable';
+import { MAX_MINUTES, MIN_MINUTES, MIN_TRANSFER_MINUTES } from './limits';
 import { findLatestRow, NO_ROW, type Network } from './network';
-import type { FootpathGetter } from './walking';
+import type { Reach } from './originReach';
 
 // Range RAPTOR (Delling, Pajor and Werneck, 2012), run backward from the destination. The caller adds the
 // arrivals at the destination in time order. Labels are kept between arrivals and only ever move later, so
 // each one is the latest that still reaches the destination by the last arrival added.
 
-const MAX_BUS_COUNT = 3;
-export const MIN_TRANSFER_MINUTES = 3;
-
-/** Earlier and later than every time in a network and its mirror. */
-export const MIN_MINUTES = -10_000;
-export const MAX_MINUTES = 10_000;
-/** As a label, no row can improve on it. */
-export const MAX_ROW = 0x3fffffff;
-
 /** `rounds[index]` holds the labels for reaching the destination with `index + 1` buses. */
 export interface Round {
+  reach: Reach;
+  /** False in the last round, which therefore has no stop labels. */
+  hasPrecedingBus: boolean;
   /** Only departures from the origin after this time are of use. Labels up to it can be out of date. */
   departureBound: number;
+  /** Set when the label of a boarding call of the origin improves. The caller clears it. */
+  isOriginImproved: boolean;
   /** By call: the latest row that can be ridden onward. Every earlier run of the pattern can be too. */
   latestRows: Int32Array;
   /** By stop: the latest bus that can be boarded. */
@@ -28,25 +25,12 @@ export interface Round {
    * up to the minute before the next bus arrives, so that an improvement which gains no bus is ignored.
    */
   latestArrivals: Int16Array;
-  distances: OriginDistances;
-  /** The network's footpaths, or those of them that can improve `latestArrivals`. */
-  getFootpaths: FootpathGetter;
   /** Null unless the state was created with `hasTrace`. */
   trace: Trace | null;
 }
 
-/**
- * Lower bounds on the minutes from leaving the origin to each kind of label. A label that is not at least that
- * far after the departure bound is of no use. All zero in a search without an origin.
- */
-export interface OriginDistances {
-  callMinutes: Int16Array;
-  departureMinutes: Int16Array;
-  arrivalMinutes: Int16Array;
-}
-
 /** Records where each label of a round came from. */
-export interface Trace {
+interface Trace {
   /** By call: the `arrivalCount` at the time of the label. */
   arrivalIndexes: Int32Array;
   /** By call: a row of the bus that follows. */
@@ -85,29 +69,24 @@ function createTrace(callCount: number, stopCount: number): Trace {
   };
 }
 
+/** Has one round for each of `reaches`. */
 export function createRaptorState(
   network: Network,
+  reaches: Reach[],
   { departureBound, hasTrace }: { departureBound: number; hasTrace: boolean },
 ): RaptorState {
   const callCount = network.stopIndexes.length;
   const stopCount = network.pickupCalls.length;
-  const rounds = Array.from({ length: MAX_BUS_COUNT }, (_, roundIndex): Round => {
-    // No bus precedes the last round, so its stop labels start at a value that is never improved.
-    const initialMinutes = roundIndex === MAX_BUS_COUNT - 1 ? MAX_MINUTES : MIN_MINUTES;
-    return {
-      departureBound,
-      latestRows: new Int32Array(callCount).fill(NO_ROW),
-      latestDepartures: new Int16Array(stopCount).fill(initialMinutes),
-      latestArrivals: new Int16Array(stopCount).fill(initialMinutes),
-      distances: {
-        callMinutes: new Int16Array(callCount),
-        departureMinutes: new Int16Array(stopCount),
-        arrivalMinutes: new Int16Array(stopCount),
-      },
-      getFootpaths: network.getFootpaths,
-      trace: hasTrace ? createTrace(callCount, stopCount) : null,
-    };
-  });
+  const rounds = reaches.map((reach, roundIndex): Round => ({
+    reach,
+    hasPrecedingBus: roundIndex < reaches.length - 1,
+    departureBound,
+    isOriginImproved: false,
+    latestRows: new Int32Array(callCount).fill(NO_ROW),
+    latestDepartures: new Int16Array(stopCount).fill(MIN_MINUTES),
+    latestArrivals: new Int16Array(stopCount).fill(MIN_MINUTES),
+    trace: hasTrace ? createTrace(callCount, stopCount) : null,
+  }));
   return {
     network,
     rounds,
@@ -126,8 +105,8 @@ function scanRun(
   nextBusRow: number,
 ): void {
   const { stopIndexes, departureMinutes, firstCalls, flags } = state.network;
-  const { departureBound, latestRows, latestDepartures, trace } = round;
-  const callDistances = round.distances.callMinutes;
+  const { departureBound, hasPrecedingBus, latestRows, latestDepartures, trace } = round;
+  const { callDurations, isOriginCall } = round.reach;
   const firstCall = firstCalls[alightingCall];
 
   for (let call = alightingCall - 1, row = alightingRow - 1; call >= firstCall; call--, row--) {
@@ -139,22 +118,26 @@ function scanRun(
     }
 
     const minutes = departureMinutes[row];
-    if (minutes - callDistances[call] <= departureBound) return;
+    if (minutes - callDurations[call] <= departureBound) return;
+    if (isOriginCall[call] === 1) round.isOriginImproved = true;
+    if (!hasPrecedingBus) continue;
     const stopIndex = stopIndexes[call];
-    if (minutes <= latestDepartures[stopIndex] || !(flags[call] & CALL_PICKUP)) continue;
+    if (minutes <= latestDepartures[stopIndex] || (flags[call] & CALL_PICKUP) === 0) continue;
     latestDepartures[stopIndex] = minutes;
     if (trace !== null) trace.departureRows[stopIndex] = row;
     const queue = state.improvedDepartures;
-    if (queue.isQueued[stopIndex]) continue;
+    if (queue.isQueued[stopIndex] === 1) continue;
     queue.isQueued[stopIndex] = 1;
     queue.stopIndexes[queue.size++] = stopIndex;
   }
 }
 
-/** Turns the improved departures of `round` into the arrivals that a preceding bus must make. */
-function relaxFootpaths(state: RaptorState, round: Round, departureBound: number): void {
-  const { latestDepartures, latestArrivals, getFootpaths, trace } = round;
-  const { departureMinutes: departureDistances, arrivalMinutes: arrivalDistances } = round.distances;
+/** Turns the improved departures of `round` into the arrivals that the bus of `precedingRound` must make. */
+function relaxFootpaths(state: RaptorState, round: Round, precedingRound: Round): void {
+  const { latestDepartures, latestArrivals, trace } = round;
+  const { boardingDurations, getTransferWalks } = round.reach;
+  const { departureBound } = precedingRound;
+  const { alightingDurations } = precedingRound.reach;
   const { stopIndexes: boardingStopIndexes, isQueued: isBoardingQueued } = state.improvedDepartures;
   const { stopIndexes: queuedStopIndexes, isQueued } = state.improvedArrivals;
   let queueSize = 0;
@@ -164,18 +147,18 @@ function relaxFootpaths(state: RaptorState, round: Round, departureBound: number
     const boardingStopIndex = boardingStopIndexes[queueIndex];
     isBoardingQueued[boardingStopIndex] = 0;
     const departureMinutes = latestDepartures[boardingStopIndex];
-    if (departureMinutes - departureDistances[boardingStopIndex] <= departureBound) continue;
+    if (departureMinutes - boardingDurations[boardingStopIndex] <= departureBound) continue;
 
     const readyMinutes = departureMinutes - MIN_TRANSFER_MINUTES;
-    const footpaths = getFootpaths(boardingStopIndex);
-    for (let index = footpaths.length - 1; index >= 0; index--) {
-      const { stopIndex, walkMinutes } = footpaths[index];
+    const walks = getTransferWalks(boardingStopIndex);
+    for (let index = walks.length - 1; index >= 0; index--) {
+      const { stopIndex, walkMinutes } = walks[index];
       const minutes = readyMinutes - walkMinutes;
       if (minutes <= latestArrivals[stopIndex]) continue;
       latestArrivals[stopIndex] = minutes;
-      if (minutes - arrivalDistances[stopIndex] <= departureBound) continue;
+      if (minutes - alightingDurations[stopIndex] <= departureBound) continue;
       if (trace !== null) trace.arrivalRows[stopIndex] = trace.departureRows[boardingStopIndex];
-      if (isQueued[stopIndex]) continue;
+      if (isQueued[stopIndex] === 1) continue;
       isQueued[stopIndex] = 1;
       queuedStopIndexes[queueSize++] = stopIndex;
     }
@@ -184,41 +167,47 @@ function relaxFootpaths(state: RaptorState, round: Round, departureBound: number
   state.improvedArrivals.size = queueSize;
 }
 
-/** Scans each pattern from the improved arrivals of `previousRound`, where a later run now connects. */
-function scanPatterns(state: RaptorState, previousRound: Round, round: Round): void {
+/**
+ * At each call of a stop with an improved arrival in `round`, scans in `precedingRound` the latest run that now
+ * makes the transfer. Then rounds the stop's label up, as `Round.latestArrivals` describes.
+ */
+function scanPatterns(state: RaptorState, round: Round, precedingRound: Round): void {
   const { network, improvedArrivals } = state;
-  const { dropOffCalls, callCounts, firstRows, lastRows, arrivalMinutes } = network;
-  const { latestArrivals, trace } = previousRound;
-  const { latestRows } = round;
+  const { callCounts, firstRows, lastRows, arrivalMinutes } = network;
+  const { latestArrivals, trace } = round;
+  const { latestRows } = precedingRound;
+  const { dropOffCalls } = precedingRound.reach;
   const { stopIndexes: queuedStopIndexes, isQueued } = improvedArrivals;
 
   for (let queueIndex = 0, endIndex = improvedArrivals.size; queueIndex < endIndex; queueIndex++) {
     const stopIndex = queuedStopIndexes[queueIndex];
     isQueued[stopIndex] = 0;
     const minutes = latestArrivals[stopIndex];
+    const nextBusRow = trace === null ? NO_ROW : trace.arrivalRows[stopIndex];
     const calls = dropOffCalls[stopIndex];
-    let nextArrivalMinutes = MAX_MINUTES;
+    let firstMissedMinutes = MAX_MINUTES;
     for (let index = calls.length - 1; index >= 0; index--) {
       const call = calls[index];
-      // A run that is left at `call` is ridden from the call before it.
+      // A run that is left at `call` is labelled at the call before it. From that label, one row on is the
+      // same run at `call`, and each further `runStride` rows is the next run.
       const labelRow = latestRows[call - 1];
-      if (labelRow === MAX_ROW) continue;
+      const runStride = callCounts[call];
       const lastRow = lastRows[call];
-      const stride = callCounts[call];
-      let nextRow = labelRow === NO_ROW ? firstRows[call] : labelRow + 1 + stride;
-      if (nextRow > lastRow) continue;
-      let nextMinutes = arrivalMinutes[nextRow];
-      if (nextMinutes <= minutes) {
-        if (labelRow === NO_ROW) nextRow = findLatestRow(network, arrivalMinutes, call, minutes);
+      let row = labelRow === NO_ROW ? firstRows[call] : labelRow + 1 + runStride;
+      if (row > lastRow) continue;
+      let rowMinutes = arrivalMinutes[row];
+      if (rowMinutes <= minutes) {
+        if (labelRow === NO_ROW) row = findLatestRow(network, arrivalMinutes, call, minutes);
         do {
-          nextRow += stride;
-          nextMinutes = nextRow > lastRow ? MAX_MINUTES : arrivalMinutes[nextRow];
-        } while (nextMinutes <= minutes);
-        scanRun(state, round, call, nextRow - stride, trace === null ? NO_ROW : trace.arrivalRows[stopIndex]);
+          row += runStride;
+          rowMinutes = row > lastRow ? MAX_MINUTES : arrivalMinutes[row];
+        } while (rowMinutes <= minutes);
+        // `row` is now the first run that misses the transfer.
+        scanRun(state, precedingRound, call, row - runStride, nextBusRow);
       }
-      if (nextMinutes < nextArrivalMinutes) nextArrivalMinutes = nextMinutes;
+      if (rowMinutes < firstMissedMinutes) firstMissedMinutes = rowMinutes;
     }
-    latestArrivals[stopIndex] = nextArrivalMinutes - 1;
+    latestArrivals[stopIndex] = firstMissedMinutes - 1;
   }
   improvedArrivals.size = 0;
 }
@@ -228,9 +217,9 @@ export function addArrival(state: RaptorState, call: number, row: number): void 
   const { rounds } = state;
   if (rounds[0].latestRows[call - 1] >= row - 1) return;
   scanRun(state, rounds[0], call, row, NO_ROW);
-  for (let roundIndex = 1; state.improvedDepartures.size > 0; roundIndex++) {
-    relaxFootpaths(state, rounds[roundIndex - 1], rounds[roundIndex].departureBound);
-    scanPatterns(state, rounds[roundIndex - 1], rounds[roundIndex]);
+  for (let roundIndex = 0; state.improvedDepartures.size > 0; roundIndex++) {
+    relaxFootpaths(state, rounds[roundIndex], rounds[roundIndex + 1]);
+    scanPatterns(state, rounds[roundIndex], rounds[roundIndex + 1]);
   }
   state.arrivalCount++;
 }
