@@ -157,15 +157,29 @@ function listRides(runs: Run[], boarding: Boarding, alightingCallIndex: number):
   return rides;
 }
 
+/** Returns when `run` first reaches one of the destination's own stops, or `MAX_MINUTES`. */
+function findDestinationStopArrival(context: PathContext, run: Run, boardings: (Boarding | null)[]): number {
+  let minutes = MAX_MINUTES;
+  context.alightingCalls.byPattern.get(run.firstCall)?.forEach(({ call, link }) => {
+    const callIndex = call - run.firstCall;
+    if (link.walkMeters > 0 || !boardings[callIndex]) return;
+    minutes = Math.min(minutes, context.network.arrivalMinutes[run.firstRow + callIndex]);
+  });
+  return minutes;
+}
+
 /**
  * Paths that ride the same `runs` are duplicates. Returns the one to keep: the earliest arrival, then the least
  * walking, then the latest departure. Returns null when `runs` do not connect the endpoints, hold one run twice,
- * or only lead back to the stop where they started.
+ * only lead back to the stop where they started, or reach the destination no later without the last of them.
  */
 export function selectPath(context: PathContext, runs: Run[]): Path | null {
   if (runs.some((run, index) => runs.indexOf(run) !== index)) return null;
   let boardings = boardFirstRun(context, runs[0]);
+  let earlierBusArrivalMinutes = MAX_MINUTES;
   for (let index = 1; index < runs.length; index++) {
+    const minutes = findDestinationStopArrival(context, runs[index - 1], boardings);
+    earlierBusArrivalMinutes = Math.min(earlierBusArrivalMinutes, minutes);
     boardings = boardNextRun(context, runs[index - 1], boardings, runs[index]);
   }
 
@@ -188,5 +202,6 @@ export function selectPath(context: PathContext, runs: Run[]): Path | null {
     const rides = listRides(runs, boarding, callIndex);
     best = { originLink, rides, destinationLink: link, departureMinutes, arrivalMinutes, walkMeters };
   }
-  return best && best.originLink.stopIndex !== best.destinationLink.stopIndex ? best : null;
+  if (!best || best.originLink.stopIndex === best.destinationLink.stopIndex) return null;
+  return best.arrivalMinutes < earlierBusArrivalMinutes ? best : null;
 }

@@ -229,16 +229,24 @@ export function searchExhaustively(dataset: Dataset, query: DayQuery, limits: Li
 
   const buses = listBuses(dataset, query.date);
   const wayByBuses = new Map<string, Way>();
+  const stopArrivalByBuses = new Map<string, number>();
   forEachWay(buses, from, to, (way) => {
     if (way.departureMinutes < minDepartureMinutes) return;
     const key = way.busIndexes.join();
+    if (to.stops.includes(way.lastStop)) {
+      stopArrivalByBuses.set(key, Math.min(way.arrivalMinutes, stopArrivalByBuses.get(key) ?? Infinity));
+    }
     const duplicate = wayByBuses.get(key);
     // A tie goes to the later boarding, which is a locality's more central stop.
     if (!duplicate || compareDuplicates(way, duplicate) <= 0) wayByBuses.set(key, way);
   });
 
+  const isEveryBusNeeded = ({ busIndexes, arrivalMinutes }: Way) =>
+    busIndexes.every(
+      (_, count) => arrivalMinutes < (stopArrivalByBuses.get(busIndexes.slice(0, count).join()) ?? Infinity),
+    );
   const ways = [...wayByBuses.values()]
-    .filter((way) => way.firstStop !== way.lastStop)
+    .filter((way) => way.firstStop !== way.lastStop && isEveryBusNeeded(way))
     .filter((way) => way.arrivalMinutes >= minArrivalMinutes && way.arrivalMinutes <= maxArrivalMinutes)
     .map(({ busIndexes, departureMinutes, arrivalMinutes, walkMeters }) => ({
       departureMinutes,

@@ -53,3 +53,18 @@ describe('a duplicate that leaves later but walks more', () => {
     ]);
   });
 });
+
+it.each(['D', 'Beyond'])(
+  'omits a night bus past the destination and a morning bus back from %s',
+  (stopId) => {
+    const timetable = buildTimetable({
+      trips: [
+        { calls: ['O 23:30', 'D 23:40', 'Beyond 24:10'] },
+        { calls: [`${stopId} 06:00`, 'Loop 06:10', 'D 06:20'] },
+        { calls: ['O 07:00', 'D 07:10'] },
+      ],
+    });
+    const query = { from: 'O', to: 'D', time: '08:00', mode: 'arriveBy' } as const;
+    expect(planTimes(timetable, query)).toEqual(['07:00-07:10']);
+  },
+);

@@ -102,6 +102,16 @@ describe('on seeded random networks', () => {
     });
   });
 
+  it('no bus but the last is left at the destination stop', () => {
+    forEachScenario(({ seed, timetable, query }) => {
+      const itineraries = PLAN_MODES.flatMap((mode) => planTrip(timetable, { ...query, mode }).itineraries);
+      const stopIds = itineraries.flatMap(({ legs }) =>
+        legs.flatMap((leg) => (leg.type === 'bus' ? [leg.toStopId] : [])).slice(0, -1),
+      );
+      expect([seed, stopIds.includes(query.destination.id)]).toEqual([seed, false]);
+    });
+  });
+
   it('the day trips equal an exhaustive search of each pair', () => {
     forEachScenario(({ seed, dataset, timetable, dayTripQuery }) => {
       const { origin, date, departAfterMinutes, backByMinutes } = dayTripQuery;
