@@ -101,8 +101,12 @@ export function createEndpoint(timetable: Timetable, location: ResolvedLocation)
   return { location, anchors, linkByStopIndex };
 }
 
+function listSharedStops(first: ResolvedLocation, second: ResolvedLocation): number[] {
+  return first.stopIndexes.filter((stopIndex) => second.stopIndexes.includes(stopIndex));
+}
+
 export function hasSharedStop(first: ResolvedLocation, second: ResolvedLocation): boolean {
-  return first.stopIndexes.some((stopIndex) => second.stopIndexes.includes(stopIndex));
+  return listSharedStops(first, second).length > 0;
 }
 
 function listOwnStops({ linkByStopIndex }: Endpoint): Anchor[] {
@@ -129,22 +133,41 @@ export function findDirectWalk(origin: Endpoint, destination: Endpoint): Endpoin
   return walks.sort((first, second) => first.walkMeters - second.walkMeters)[0] ?? null;
 }
 
-function narrowToCentralStop(timetable: Timetable, location: ResolvedLocation): ResolvedLocation {
+/**
+ * A locality keeps its central stop, and the stops that are farther than it from `sharedStopIndexes`. A nearer
+ * one would answer "from the edge of the town to the town" with a walk or a ride to the next stop.
+ */
+function narrowLocality(
+  timetable: Timetable,
+  location: ResolvedLocation,
+  sharedStopIndexes: readonly number[],
+): ResolvedLocation {
   if (!isLocality(location)) return location;
-  const stopIndex = findNearestStopIndex(timetable, location, location.stopIndexes);
-  return requireLocation(timetable, getStopRef(timetable, stopIndex));
+  const { stops } = timetable;
+  const getSharedStopMeters = (stopIndex: number) =>
+    getDistanceMeters(
+      stops[stopIndex],
+      stops[findNearestStopIndex(timetable, stops[stopIndex], sharedStopIndexes)],
+    );
+  const centralStopIndex = findNearestStopIndex(timetable, location, location.stopIndexes);
+  const centralStopMeters = getSharedStopMeters(centralStopIndex);
+  const stopIndexes = location.stopIndexes.filter(
+    (stopIndex) => stopIndex === centralStopIndex || getSharedStopMeters(stopIndex) > centralStopMeters,
+  );
+  return { ...location, stopIndexes };
 }
 
-/** When the two share a stop, such as a town and a stop on its edge, a locality means its central stop. */
+/** When the two share a stop, such as a town and a stop on its edge, a locality is narrowed first. */
 export function resolveEndpoints(
   timetable: Timetable,
   query: Pick<DayQuery, 'origin' | 'destination'>,
 ): EndpointPair {
   let from = requireLocation(timetable, query.origin);
   let to = requireLocation(timetable, query.destination);
-  if (hasSharedStop(from, to)) {
-    from = narrowToCentralStop(timetable, from);
-    to = narrowToCentralStop(timetable, to);
+  const sharedStopIndexes = listSharedStops(from, to);
+  if (sharedStopIndexes.length > 0) {
+    from = narrowLocality(timetable, from, sharedStopIndexes);
+    to = narrowLocality(timetable, to, sharedStopIndexes);
   }
   const origin = createEndpoint(timetable, from);
   const destination = createEndpoint(timetable, to);

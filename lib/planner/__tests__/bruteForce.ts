@@ -99,9 +99,13 @@ export function locatePair(dataset: Dataset, query: Pick<DayQuery, 'origin' | 'd
   const isOverlapping = ([from, to]: Location[]) => from.stops.some((stop) => to.stops.includes(stop));
   const located = [locateRef(dataset, query.origin), locateRef(dataset, query.destination)];
   const hasSharedStop = isOverlapping(located);
-  const [from, to] = located.map((location) =>
-    hasSharedStop && location.centre ? locateStop(dataset, location.stops[0]) : location,
-  );
+  const sharedStops = located[0].stops.filter((stop) => located[1].stops.includes(stop));
+  const getGap = (stop: Stop) => Math.min(...sharedStops.map((shared) => getDistanceMeters(stop, shared)));
+  const [from, to] = located.map((location) => {
+    if (!hasSharedStop || !location.centre) return location;
+    const [central, ...outer] = location.stops;
+    return { ...location, stops: [central, ...outer.filter((stop) => getGap(stop) > getGap(central))] };
+  });
   const walks = [
     ...[...to.walkPositions, ...to.stops].flatMap((position) => findWalk(from.walkPositions, position) ?? []),
     ...from.stops.flatMap((stop) => findWalk(to.walkPositions, stop) ?? []),

@@ -83,6 +83,31 @@ describe('a town with three stops', () => {
   });
 });
 
+describe('a town and one of its own outer stops', () => {
+  const town = createPlaceRef('town');
+  const timetable = buildTimetable({
+    stops: [
+      { id: 'West', eastMeters: -1000 },
+      { id: 'Centre', eastMeters: 0 },
+      { id: 'Inner', eastMeters: 1700 },
+      { id: 'Edge', eastMeters: 2000 },
+    ],
+    places: [{ id: 'town', stopIds: ['West', 'Centre', 'Inner', 'Edge'], eastMeters: 0 }],
+    trips: [
+      { calls: ['West 08:00', 'Edge 08:10'] },
+      { calls: ['Edge 09:00', 'Inner 09:01', 'Centre 09:10'] },
+    ],
+  });
+
+  it('are joined by a bus from the far side of the town', () => {
+    expect(planLegs(timetable, { from: town, to: 'Edge' })).toEqual([['bus West Edge 08:00-08:10']]);
+  });
+
+  it('are not joined by a walk to the next outer stop', () => {
+    expect(planLegs(timetable, { from: 'Edge', to: town })).toEqual([['bus Edge Centre 09:00-09:10']]);
+  });
+});
+
 describe('a stop within a walk of a town’s outer stop', () => {
   const town = createPlaceRef('town');
   const timetable = buildTimetable({
