@@ -29,6 +29,7 @@ export async function readTimetable(datasetPath: string): Promise<Timetable> {
 
 /** Skips blank lines. */
 export async function* readQueryLines(queriesPath: string) {
+  if ((await stat(queriesPath)).isDirectory()) throw new Error(`${queriesPath} is a directory, not a file`);
   const file = await open(queriesPath);
   let lineNumber = 0;
   for await (const line of file.readLines()) {
