@@ -13,6 +13,9 @@ import {
   tripSchema,
   type Dataset,
   type Service,
+  type Stop,
+  type StopTime,
+  type Trip,
 } from './datasetSchema';
 
 type DatasetValidationCode = 'unsupportedFormat' | 'tooLarge' | 'invalid';
@@ -29,6 +32,9 @@ export class DatasetValidationError extends Error {
 
 /** A frame or two of work on an engine without a JIT. */
 const VALUES_PER_CHUNK = 3000;
+/** Checking a stop time's references and order takes a tenth of the time of checking its schema. */
+const STOP_TIMES_PER_CHUNK = 10 * VALUES_PER_CHUNK;
+const SCHEMA_PROGRESS_FRACTION = 0.9;
 
 const RECORD_SCHEMAS = {
   stops: stopSchema,
@@ -144,42 +150,59 @@ function checkReferences({ stops, places, routes, services, trips }: Dataset): v
   });
 }
 
-/** Times are compared as strings: the schema fixes their width, so string order is time order. */
-function checkStopTimes({ stops, trips, stopTimes }: Dataset): void {
-  const stopsById = indexById('stops', stops);
-  let index = 0;
-  for (const trip of trips) {
-    const firstIndex = index;
-    const rejectCall = (problem: string) =>
-      rejectValue(`stopTimes[${index}]`, `trip "${trip.id}" ${problem}`);
-    for (; stopTimes[index]?.tripId === trip.id; index++) {
-      const { stopId, sequence, departure, arrival = departure, timeSource } = stopTimes[index];
-      const stop = stopsById.get(stopId) ?? rejectCall(`calls at unknown stop "${stopId}"`);
-      if (departure < arrival) rejectCall(`departs at ${departure}, before its arrival at ${arrival}`);
-      const previous = index > firstIndex ? stopTimes[index - 1] : null;
-      if (previous && sequence <= previous.sequence) {
-        rejectCall(`has sequence ${sequence} after sequence ${previous.sequence}`);
-      }
-      if (previous && arrival < previous.departure) {
-        rejectCall(`arrives at ${arrival}, before its previous departure at ${previous.departure}`);
-      }
-      if (timeSource !== 'official') continue;
-      if (previous && stopTimes[index + 1]?.tripId === trip.id) {
-        rejectCall('has an official time between its first and last call');
-      }
-      if (!stop.isTerminus) rejectCall(`has an official time at stop "${stopId}", which is not a terminus`);
+/**
+ * Checks the stop times of `trip`, which start at `firstIndex`, and returns the index after them. Times are
+ * compared as strings: the schema fixes their width, so string order is time order.
+ */
+function checkTripStopTimes(
+  trip: Trip,
+  stopTimes: StopTime[],
+  firstIndex: number,
+  stopsById: Map<string, Stop>,
+): number {
+  let index = firstIndex;
+  const rejectCall = (problem: string) => rejectValue(`stopTimes[${index}]`, `trip "${trip.id}" ${problem}`);
+  for (; stopTimes[index]?.tripId === trip.id; index++) {
+    const { stopId, sequence, departure, arrival = departure, timeSource } = stopTimes[index];
+    const stop = stopsById.get(stopId) ?? rejectCall(`calls at unknown stop "${stopId}"`);
+    if (departure < arrival) rejectCall(`departs at ${departure}, before its arrival at ${arrival}`);
+    const previous = index > firstIndex ? stopTimes[index - 1] : null;
+    if (previous && sequence <= previous.sequence) {
+      rejectCall(`has sequence ${sequence} after sequence ${previous.sequence}`);
     }
-    if (index - firstIndex < 2) {
-      rejectCall(`has ${index - firstIndex} contiguous stop times here; expected at least 2, in trip order`);
+    if (previous && arrival < previous.departure) {
+      rejectCall(`arrives at ${arrival}, before its previous departure at ${previous.departure}`);
     }
+    if (timeSource !== 'official') continue;
+    if (previous && stopTimes[index + 1]?.tripId === trip.id) {
+      rejectCall('has an official time between its first and last call');
+    }
+    if (!stop.isTerminus) rejectCall(`has an official time at stop "${stopId}", which is not a terminus`);
   }
-  if (index < stopTimes.length) {
-    rejectValue(`stopTimes[${index}].tripId`, `trip "${stopTimes[index].tripId}" is unknown or out of order`);
+  if (index - firstIndex < 2) {
+    rejectCall(`has ${index - firstIndex} contiguous stop times here; expected at least 2, in trip order`);
   }
+  return index;
 }
 
 function yieldToEventLoop(): Promise<void> {
   return new Promise((resolve) => setTimeout(resolve, 0));
+}
+
+async function checkStopTimes({ stops, trips, stopTimes }: Dataset, onProgress: (fraction: number) => void) {
+  const stopsById = indexById('stops', stops);
+  let index = 0;
+  let chunkStartIndex = 0;
+  for (const trip of trips) {
+    index = checkTripStopTimes(trip, stopTimes, index, stopsById);
+    if (index - chunkStartIndex < STOP_TIMES_PER_CHUNK) continue;
+    chunkStartIndex = index;
+    onProgress(index / stopTimes.length);
+    await yieldToEventLoop();
+  }
+  if (index < stopTimes.length) {
+    rejectValue(`stopTimes[${index}].tripId`, `trip "${stopTimes[index].tripId}" is unknown or out of order`);
+  }
 }
 
 /**
@@ -204,7 +227,7 @@ export async function validateDataset(
       chunkValueCount += 'shape' in result.data ? result.data.shape.length + 1 : 1;
       if (chunkValueCount < VALUES_PER_CHUNK) continue;
       chunkValueCount = 0;
-      onProgress?.(checkedRecordCount / recordCount);
+      onProgress?.((SCHEMA_PROGRESS_FRACTION * checkedRecordCount) / recordCount);
       await yieldToEventLoop();
     }
   }
@@ -213,7 +236,9 @@ export async function validateDataset(
   checkIsland(dataset);
   dataset.services.forEach(checkService);
   checkReferences(dataset);
-  checkStopTimes(dataset);
+  await checkStopTimes(dataset, (fraction) =>
+    onProgress?.(SCHEMA_PROGRESS_FRACTION + (1 - SCHEMA_PROGRESS_FRACTION) * fraction),
+  );
   onProgress?.(1);
   return dataset;
 }

@@ -91,6 +91,15 @@ describe('validateDataset', () => {
     expect(fractions.at(-1)).toBe(1);
   });
 
+  it('reports progress while it checks the references of the stop times', async () => {
+    const dataset = buildDataset({ trips: Array(20).fill({ calls: Array(2000).fill('A 08:00') }) });
+    const fractions: number[] = [];
+
+    await validateDataset(dataset, (fraction) => fractions.push(fraction));
+
+    expect(fractions.filter((fraction) => fraction > 0.9 && fraction < 1)).toHaveLength(1);
+  });
+
   it('gives a loadable dataset or a validation error for any input', async () => {
     const inputs = fc.oneof(fc.jsonValue(), { arbitrary: mutateJson(createValidDataset()), weight: 9 });
     const property = fc.asyncProperty(inputs, async (input) => {
