@@ -31,8 +31,8 @@ function useDetailLines({ island, manifestStatus }: IslandCardProps): DetailLine
     return [{ text: island.isUnpublished ? t('islands.notAvailable') : t('islands.needsConnection') }];
   }
 
-  const routeCount = t('islands.routeCount', { count: dataset.routeCount });
-  const stopCount = t('islands.stopCount', { count: dataset.stopCount });
+  const routeCount = t('common.routeCount', { count: dataset.routeCount });
+  const stopCount = t('common.stopCount', { count: dataset.stopCount });
   const lines: DetailLine[] = [
     { text: dataset.operatorName, isStrong: true },
     { text: `${routeCount} · ${stopCount}` },

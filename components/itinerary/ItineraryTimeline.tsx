@@ -60,7 +60,7 @@ function BusSection({ leg, rail, ...options }: LegSectionProps<'bus'>) {
   const [isExpanded, setIsExpanded] = useState(false);
   const hasTimes = !options.areTimesHidden;
   const durationMinutes = leg.to.minutes - leg.from.minutes;
-  const stopCountText = t('islands.stopCount', { count: leg.intermediateCalls.length + 1 });
+  const stopCountText = t('common.stopCount', { count: leg.intermediateCalls.length + 1 });
   const canExpand = leg.intermediateCalls.length > 0;
   return (
     <>
@@ -79,7 +79,7 @@ function BusSection({ leg, rail, ...options }: LegSectionProps<'bus'>) {
           >
             <RouteBadge route={leg.route} />
             <AppText variant="small" color="onSurfaceMuted" style={styles.inlineText}>
-              {t('itinerary.headsign', { headsign: leg.headsign })}
+              {t('common.headsign', { headsign: leg.headsign })}
             </AppText>
           </View>
           <Touchable

@@ -120,7 +120,7 @@ export function ItineraryView({ title, notice, isSaved, ...planned }: ItineraryV
           <Button
             variant="inset"
             icon="map-outline"
-            label={t('itinerary.viewOnMap')}
+            label={t('common.viewOnMap')}
             onPress={() => router.push(createItineraryMapLink(query, itinerary.id))}
             style={styles.footerButton}
           />

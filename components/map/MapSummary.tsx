@@ -34,7 +34,7 @@ function ItinerarySummary({ detail: { legs } }: { detail: ItineraryDetail }) {
   const durationMinutes = arrival.minutes - departure.minutes;
   return (
     <View accessible style={styles.row}>
-      {routes.length === 0 && <Badge label={t('map.walkOnly')} />}
+      {routes.length === 0 && <Badge label={t('common.walkOnly')} />}
       {routes.map((route, index) => (
         <RouteBadge key={index} route={route} />
       ))}
@@ -65,11 +65,11 @@ export function MapSummary({
   const parts = [island.operatorName];
   if (content.subject === 'stop') parts.push(island.name);
   else if (content.subject === 'route')
-    parts.push(t('map.stopCount', { count: new Set(content.stops).size }));
+    parts.push(t('common.stopCount', { count: new Set(content.stops).size }));
   else
     parts.push(
-      t('map.routeCount', { count: island.routeCount }),
-      t('map.stopCount', { count: island.stopCount }),
+      t('common.routeCount', { count: island.routeCount }),
+      t('common.stopCount', { count: island.stopCount }),
     );
   return (
     <View accessible style={styles.row}>

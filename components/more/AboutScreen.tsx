@@ -95,7 +95,7 @@ export function AboutScreen() {
         <TextCard
           paragraphs={[t('more.about.geographyCredit'), ...tileCredits, t('more.about.designCredit')]}
         />
-        {appVersion !== undefined && <Footnote>{t('more.about.version', { version: appVersion })}</Footnote>}
+        {appVersion !== undefined && <Footnote>{t('more.version', { version: appVersion })}</Footnote>}
       </ScreenScrollView>
     </Screen>
   );

@@ -25,17 +25,17 @@ function useDatasetStatus(island: IslandView, today: ServiceDate) {
 
   if (dataset) {
     addLine(formatValidityWindow(dataset));
-    const version = t('more.data.version', { version: dataset.datasetVersion });
+    const version = t('more.version', { version: dataset.datasetVersion });
     addLine(`${version} · ${formatByteSize(dataset.byteLength)}`);
     if (dataset.isSample) addLine(t('common.sampleNotice'), 'warning');
     const validityStatus = getValidityStatus(today, dataset);
     if (validityStatus !== 'valid') badges.push(t(`more.data.${validityStatus}`));
   } else {
-    addLine(t(island.isUnpublished ? 'more.data.notPublished' : 'more.data.notDownloaded'));
+    addLine(t(island.isUnpublished ? 'islands.notAvailable' : 'more.data.notDownloaded'));
   }
 
   const updateStatus = installed ? getUpdateStatus(installed, published, today) : 'current';
-  if (progress !== null) addLine(t('more.data.downloading', { percent: Math.round(progress * 100) }));
+  if (progress !== null) addLine(t('islands.downloading', { percent: Math.round(progress * 100) }));
   else if (error) addLine(getDatasetErrorMessage(error, t), 'danger');
   else if (isDamaged) addLine(t('more.data.damaged'), 'danger');
   else if (updateStatus === 'available') badges.push(t('more.data.updateAvailable'));
@@ -53,7 +53,7 @@ export function DatasetRow({ island, today, onPress }: DatasetRowProps) {
   const { lines, badges } = useDatasetStatus(island, today);
   const { name, installed, progress } = island;
   const isDownloadable = !installed && progress === null && !island.isUnpublished;
-  const title = isDownloadable ? t('more.data.download', { island: name }) : name;
+  const title = isDownloadable ? t('islands.download', { island: name }) : name;
   return (
     <View>
       <Touchable
@@ -87,7 +87,7 @@ export function DatasetRow({ island, today, onPress }: DatasetRowProps) {
       </Touchable>
       {progress !== null && (
         <View style={styles.progress}>
-          <ProgressBar fraction={progress} label={t('more.data.download', { island: name })} />
+          <ProgressBar fraction={progress} label={t('islands.download', { island: name })} />
         </View>
       )}
     </View>

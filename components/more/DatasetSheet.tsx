@@ -32,8 +32,8 @@ function DatasetDetails({ dataset }: { dataset: InstalledDataset }) {
   const { t } = useTranslation();
   const { formatByteSize, formatDate, formatValidityWindow } = useFormatters();
   const { source, checkedOn, validToSetBy } = dataset.provenance;
-  const routeCount = t('more.details.routeCount', { count: dataset.routeCount });
-  const stopCount = t('more.details.stopCount', { count: dataset.stopCount });
+  const routeCount = t('common.routeCount', { count: dataset.routeCount });
+  const stopCount = t('common.stopCount', { count: dataset.stopCount });
   return (
     <>
       <SampleNotice provenance={dataset} />

@@ -22,7 +22,7 @@ export function OriginShortcuts({ timetable, date }: { timetable: Timetable; dat
     <RowGroup>
       <ListRow
         icon="sunny"
-        title={t('plan.dayTrips')}
+        title={t('dayTrips.title')}
         subtitle={origin ? t('plan.dayTripsFrom', { origin: origin.name }) : t('plan.dayTripsHint')}
         onPress={() =>
           router.push(

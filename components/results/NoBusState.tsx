@@ -84,7 +84,7 @@ export function NoBusState({ onSelectDate, ...messageProps }: NoBusStateProps) {
         <Button
           variant="link"
           isCompact
-          label={t('results.empty.showDate', { date: formatDate(nextBusDate, 'long') })}
+          label={t('common.showDate', { date: formatDate(nextBusDate, 'long') })}
           onPress={() => onSelectDate(nextBusDate)}
         />
       )}

@@ -24,7 +24,7 @@ export function ReturnCard(options: ReturnOptions) {
     const message = t(outwardItinerary ? 'results.return.noneAfterArrival' : 'results.return.noneOnDate', {
       origin,
     });
-    return <Notice icon="moon" title={t('results.return.none')} message={message} />;
+    return <Notice icon="moon" title={t('results.badge.noReturn')} message={message} />;
   }
 
   const { title, detail, times } = describeReturns(options, now, t, formatDuration);

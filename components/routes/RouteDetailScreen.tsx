@@ -66,7 +66,7 @@ function RouteDetail({ timetable, summary, selection }: RouteDetailProps) {
                 {route.longName}
               </AppText>
               <AppText variant="small" color="onSurfaceMuted">
-                {`${island.operatorName} · ${t('routes.stopCount', { count: stopCount })}`}
+                {`${island.operatorName} · ${t('common.stopCount', { count: stopCount })}`}
               </AppText>
             </View>
           </View>

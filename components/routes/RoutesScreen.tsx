@@ -53,7 +53,7 @@ function RouteList({ timetable }: { timetable: Timetable }) {
       <View style={styles.island}>
         <IslandPill />
         <AppText variant="small" color="onSurfaceMuted" style={styles.operator}>
-          {`${island.operatorName} · ${t('routes.routeCount', { count: timetable.routes.length })}`}
+          {`${island.operatorName} · ${t('common.routeCount', { count: timetable.routes.length })}`}
         </AppText>
       </View>
       <ValidityNotice validity={island} today={today} />

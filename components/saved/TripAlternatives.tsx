@@ -28,7 +28,7 @@ export function TripAlternatives({
       <SectionLabel>{t('saved.trip.alternatives')}</SectionLabel>
       {!isSampleNoticeShown && <SampleNotice provenance={timetable.provenance} />}
       {alternatives.length === 0 && (
-        <Notice icon="moon" tone="neutral" message={t('saved.trip.noAlternatives')} />
+        <Notice icon="moon" tone="neutral" message={t('results.empty.noneOnDate')} />
       )}
       {alternatives.map((itinerary) => (
         <ItineraryCard

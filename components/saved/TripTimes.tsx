@@ -31,7 +31,7 @@ export function useSpokenTripTimes({
   const { formatSpokenTimeRange } = useFormatters();
   const routes = listBusLegs(detail).map(({ route }) => t('results.spokenRoute', { route: route.shortName }));
   const times = areTimesHidden ? [] : [formatSpokenTimeRange(getDeparture(detail), getArrival(detail))];
-  return [...(routes.length > 0 ? routes : [t('saved.walkOnly')]), ...times, ...warnings].join(', ');
+  return [...(routes.length > 0 ? routes : [t('common.walkOnly')]), ...times, ...warnings].join(', ');
 }
 
 /** A saved trip's routes, times and warning badges, on as many lines as they need. */
@@ -43,7 +43,7 @@ export function TripTimes({ detail, areTimesHidden, timeColor, warnings }: TripT
       {busLegs.map(({ route }, legIndex) => (
         <RouteBadge key={legIndex} route={route} />
       ))}
-      {busLegs.length === 0 && <Badge label={t('saved.walkOnly')} />}
+      {busLegs.length === 0 && <Badge label={t('common.walkOnly')} />}
       <View style={styles.times}>
         {!areTimesHidden && (
           <TimeRange departure={getDeparture(detail)} arrival={getArrival(detail)} color={timeColor} />

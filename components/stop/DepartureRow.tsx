@@ -35,7 +35,7 @@ export function DepartureRow({ departure, date, nowMinutes, isCompact }: Departu
 
   function formatCountdown(formatMinutes: (minutes: number) => string): string | null {
     if (waitMinutes === null) return null;
-    if (hasDeparted) return t('stop.departure.departed');
+    if (hasDeparted) return t('results.badge.departed');
     if (waitMinutes === 0) return t('stop.departure.now');
     return t('stop.departure.countdown', { duration: formatMinutes(waitMinutes) });
   }
@@ -76,7 +76,7 @@ export function DepartureRow({ departure, date, nowMinutes, isCompact }: Departu
         <View style={styles.route}>
           <RouteBadge route={route} />
           <AppText variant="small" color="onSurfaceMuted" style={styles.headsign}>
-            {t('stop.departure.headsign', { headsign })}
+            {t('common.headsign', { headsign })}
           </AppText>
         </View>
         {nightService && <Badge label={nightService} />}

@@ -32,7 +32,7 @@ export function NoDeparturesState({
     const label =
       targetDate === today
         ? t('common.showToday')
-        : t('stop.showDate', { date: formatDate(targetDate, 'short') });
+        : t('common.showDate', { date: formatDate(targetDate, 'short') });
     return <Button variant="secondary" label={label} onPress={() => onSelectDate(targetDate)} />;
   }
 

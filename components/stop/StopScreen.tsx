@@ -123,7 +123,7 @@ function StopDetail({ timetable, location, initialDate }: StopDetailProps) {
         <>
           <IconButton
             icon="map-outline"
-            label={t('stop.viewOnMap')}
+            label={t('common.viewOnMap')}
             onPress={() => router.push(createStopMapLink(island.id, location.ref.id))}
           />
           <SavePlaceButton timetable={timetable} location={location} />

@@ -50,6 +50,15 @@ export const scenes: Scene[] = [
       await expect(context.page.getByRole('dialog')).toBeVisible();
     },
   },
+  {
+    name: 'route-running-trip',
+    async arrange(context) {
+      await openRoute(context, { now: '2027-01-12T10:20:00-01:00' });
+      await expect(
+        context.page.getByRole('group', { name: context.t('routes.grid.runningTrip') }),
+      ).toBeVisible();
+    },
+  },
   { name: 'route-holiday', arrange: (context) => openRoute(context, { now: '2027-05-17T08:00:00Z' }) },
   {
     name: 'route-night-loop',

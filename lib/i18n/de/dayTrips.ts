@@ -3,8 +3,8 @@ import type { Translations } from '../en';
 export const dayTrips: Translations['dayTrips'] = {
   title: 'Tagesausflüge',
   subtitle: 'Hin und zurück, mindestens eine Stunde vor Ort',
-  subtitleToday: 'Wohin du heute noch hin- und zurückkommst',
-  backAnyTime: 'Zurück bis…',
+  subtitleToday: 'Hin und zurück, heute noch möglich',
+  backAnyTime: 'Zurück bis …',
   backBy: 'Zurück bis {{time}}',
   clearBackBy: 'Rückkehrzeit entfernen',
   kind: {
@@ -16,11 +16,11 @@ export const dayTrips: Translations['dayTrips'] = {
   outward: 'Hinfahrt',
   lastReturn: 'Letzte Rückfahrt',
   outwardSection: 'Hinfahrt',
-  returnSection: 'Letzter Bus zurück',
-  returnBySection: 'Letzter Bus für Rückkehr bis {{time}}',
+  returnSection: 'Letzte Rückfahrt',
+  returnBySection: 'Letzte Rückfahrt mit Ankunft bis {{time}}',
   allReturns: 'Alle Rückfahrten',
   empty: {
-    title: 'Kein Tagesausflug an diesem Tag',
-    message: 'Von {{origin}} aus kommst du mit dem Bus nirgends hin und rechtzeitig zurück.',
+    title: 'Kein Ausflug an diesem Tag',
+    message: 'Ab {{origin}} gibt es kein Ziel, von dem du mit dem Bus rechtzeitig zurückkommst.',
   },
 };

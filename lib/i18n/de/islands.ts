@@ -3,10 +3,6 @@ import type { Translations } from '../en';
 export const islands: Translations['islands'] = {
   eyebrow: 'Carreira · Azoren-Busse, offline',
   title: 'Welche Insel besuchst du?',
-  routeCount_one: '{{count}} Linie',
-  routeCount_other: '{{count}} Linien',
-  stopCount_one: '{{count}} Haltestelle',
-  stopCount_other: '{{count}} Haltestellen',
   downloading: 'Wird geladen, {{percent}} %',
   downloadProgress: 'Download von {{island}}',
   downloadFailed: 'Download fehlgeschlagen. Zum Wiederholen tippen',
@@ -17,13 +13,14 @@ export const islands: Translations['islands'] = {
   notAvailable: 'Fahrplan noch nicht verfügbar',
   notCovered: 'Noch nicht enthalten',
   notCoveredMessage: '{{island}}: noch nicht enthalten',
-  expired: 'Endete am {{date}}',
-  footnote: 'Eine Insel erscheint, sobald ihr Fahrplan geprüft ist. Carreira gehört zu keinem Busbetrieb.',
+  expired: 'Abgelaufen am {{date}}',
+  footnote:
+    'Eine Insel erscheint, sobald ihr Fahrplan geprüft ist. Carreira ist von den Betreibern unabhängig.',
   change: '{{island}}. Insel wechseln',
   choose: 'Insel wählen',
   offline: {
     title: 'Du bist offline',
-    message: 'Geh zum Laden einmal online.',
+    message: 'Geh einmal online, um einen Fahrplan zu laden.',
   },
   reconnected: {
     title: 'Du bist wieder online',
@@ -32,7 +29,7 @@ export const islands: Translations['islands'] = {
   requestFailed: 'Fahrplan nicht geladen',
   missing: {
     title: '{{island}} ist noch nicht auf diesem Handy',
-    message: 'Lade den Fahrplan einmal, dann geht es ohne Verbindung.',
+    message: 'Lade den Fahrplan einmal, danach ist er offline nutzbar.',
   },
   damaged: {
     title: 'Der Fahrplan für {{island}} lässt sich nicht öffnen',

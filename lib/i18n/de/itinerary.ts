@@ -1,26 +1,24 @@
 import type { Translations } from '../en';
 
 export const itinerary: Translations['itinerary'] = {
-  headsign: 'nach {{headsign}}',
   estimatedBoarding: 'Geschätzte Zeit. Sei 5 Minuten früher da.',
   walk: 'Etwa {{distance}} zu Fuß',
   transfer: {
     title: 'Umsteigen',
     wait: 'Umsteigen · {{duration}} warten',
     tight: 'Umsteigen · nur {{duration}} Zeit',
-    tightWarning: 'Das beruht auf einer geschätzten Zeit, du könntest den Bus verpassen.',
-    fallback: 'Wenn du ihn verpasst, geht es um {departure} weiter, Ankunft {arrival}.',
-    noFallback: 'Wenn du ihn verpasst, fährt an dem Tag kein Bus mehr zu deinem Ziel.',
+    tightWarning: 'Die Zeit ist geschätzt, du könntest den Anschluss verpassen.',
+    fallback: 'Verpasst du den Anschluss, geht es um {departure} weiter, Ankunft {arrival}.',
+    noFallback: 'Verpasst du den Anschluss, fährt an diesem Tag kein Bus mehr zu deinem Ziel.',
   },
   distantStop: {
     site: 'Die Haltestelle {{stop}} liegt {{distance}} Luftlinie von {{place}} entfernt. Plane den Fußweg ein.',
-    settlement: 'Die Haltestelle {{stop}} liegt {{distance}} Luftlinie vom Zentrum von {{place}} entfernt.',
+    settlement: '{{place}}: Die Haltestelle {{stop}} liegt {{distance}} Luftlinie vom Zentrum entfernt.',
   },
-  viewOnMap: 'Auf der Karte',
   save_one: 'Fahrt merken',
   save_other: 'Beide Fahrten merken',
   saved: 'Gemerkt',
-  savedLabel: 'Gemerkt. Gemerkte Fahrten öffnen',
+  savedLabel: 'Gemerkt. Deine Fahrten öffnen',
   savedToast_one: 'Fahrt gemerkt',
   savedToast_other: 'Beide Fahrten gemerkt',
   share: {
@@ -31,19 +29,19 @@ export const itinerary: Translations['itinerary'] = {
   },
   driver: {
     title: 'Dem Fahrer zeigen',
-    leg: 'Bus {{route}}, Ausstieg in {{stop}}',
+    leg: 'Bus {{route}}, Ausstieg: {{stop}}',
     translation:
       '„Guten Tag! Ich möchte bitte an dieser Haltestelle aussteigen. Können Sie mir Bescheid sagen, wenn wir da sind?“',
-    previousStops: 'Haltestellen vor deiner',
+    previousStops: 'Haltestellen vor dem Ausstieg',
   },
   contact: {
-    title: 'Beim Busbetrieb nachfragen',
-    none: 'Für diesen Betrieb kennen wir keinen Kontakt. Frag den Fahrer oder die Touristeninformation.',
+    title: 'Beim Betreiber nachfragen',
+    none: 'Für diesen Betreiber haben wir keine Kontaktdaten. Frag im Bus oder in der Touristeninfo.',
     failed: 'Dieses Handy kann {{contact}} nicht öffnen',
   },
   withdrawn: {
     title: 'Diese Fahrt steht nicht im Fahrplan',
     message: 'Der Fahrplan wurde vielleicht inzwischen aktualisiert.',
-    action: 'Aktuelle Busse zeigen',
+    action: 'Aktuelle Busse anzeigen',
   },
 };

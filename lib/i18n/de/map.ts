@@ -6,11 +6,6 @@ export const map: Translations['map'] = {
   zoomOut: 'Verkleinern',
   recentre: 'Karte zentrieren',
   outlineCredit: '© OpenStreetMap-Mitwirkende',
-  stopCount_one: '{{count}} Haltestelle',
-  stopCount_other: '{{count}} Haltestellen',
-  routeCount_one: '{{count}} Linie',
-  routeCount_other: '{{count}} Linien',
-  walkOnly: 'Zu Fuß',
   showStops: 'Liste der Haltestellen anzeigen',
   hideStops: 'Liste der Haltestellen ausblenden',
   closeStop: 'Haltestelle schließen',
@@ -26,7 +21,7 @@ export const map: Translations['map'] = {
   shareFailed: 'Die Koordinaten konnten nicht geteilt werden.',
   offline: {
     save: 'Karte offline speichern',
-    resume: 'Karte weiter speichern',
+    resume: 'Speichern fortsetzen',
     estimate: 'Etwa {{size}}',
     remaining: '{{percent}} % gespeichert, noch etwa {{size}}',
     saving: 'Karte von {{island}} wird gespeichert',
@@ -47,6 +42,6 @@ export const map: Translations['map'] = {
       'Das gibt {{size}} frei. Zum erneuten Speichern brauchst du Internet. Die Fahrpläne bleiben erhalten.',
     confirm: 'Karte löschen',
     deleted: 'Karte von {{island}} gelöscht',
-    deleteFailed: 'Die Karte konnte nicht gelöscht werden. Versuche es noch einmal.',
+    deleteFailed: 'Die Karte konnte nicht gelöscht werden. Versuche es erneut.',
   },
 };

@@ -2,16 +2,13 @@ import type { Translations } from '../en';
 
 export const more: Translations['more'] = {
   settingsWriteFailed: 'Deine Einstellungen konnten nicht gespeichert werden. Gib Speicherplatz frei.',
+  version: 'Version {{version}}',
   data: {
     heading: 'Datenstand',
     otherIslands: 'Weitere Inseln',
     empty: 'Auf diesem Handy ist noch kein Fahrplan.',
-    version: 'Version {{version}}',
-    notPublished: 'Fahrplan noch nicht verfügbar',
     notDownloaded: 'Nicht geladen',
-    download: '{{island}} laden',
-    downloading: 'Wird geladen, {{percent}} %',
-    downloaded: '{{island}} funktioniert jetzt offline',
+    downloaded: '{{island}} ist jetzt offline nutzbar',
     damaged: 'Der gespeicherte Fahrplan ist beschädigt. Lade ihn erneut.',
     expired: 'Abgelaufen',
     endingSoon: 'Endet bald',
@@ -26,21 +23,17 @@ export const more: Translations['more'] = {
     validity: 'Gültig',
     validityByMaintainer: 'Der Betreiber nennt kein Enddatum, daher hat Carreira dieses festgelegt.',
     content: 'Umfang',
-    routeCount_one: '{{count}} Linie',
-    routeCount_other: '{{count}} Linien',
-    stopCount_one: '{{count}} Haltestelle',
-    stopCount_other: '{{count}} Haltestellen',
     size: 'Größe',
     source: 'Quelle',
     checkedOn: 'Geprüft',
   },
   removal: {
-    action: 'Download entfernen',
+    action: 'Fahrplan entfernen',
     title: '{{island}} entfernen?',
     message: 'Zum erneuten Laden brauchst du eine Verbindung. Gemerkte Fahrten und Orte bleiben erhalten.',
     confirm: 'Entfernen',
     done: '{{island}} wurde von diesem Handy entfernt',
-    failed: 'Der Download konnte nicht entfernt werden. Versuche es erneut.',
+    failed: 'Der Fahrplan konnte nicht entfernt werden. Versuche es erneut.',
   },
   updates: {
     action: 'Nach Updates suchen',
@@ -59,16 +52,15 @@ export const more: Translations['more'] = {
   },
   about: {
     title: 'Über Carreira',
-    summary: 'Unabhängig, ehrlich, privat',
+    summary: 'Unabhängigkeit, Daten und Datenschutz',
     tagline: '„Carreira“ ist das portugiesische Wort für eine Buslinie.',
-    version: 'Version {{version}}',
     independence: {
       title: 'Unabhängig',
-      text: 'Carreira gehört zu keinem Busbetreiber. Fahrpläne, Suche und Planung sind kostenlos.',
+      text: 'Carreira gehört zu keinem Betreiber. Fahrpläne, Suche und Planung sind kostenlos.',
     },
     honesty: {
       title: 'Nur Planzeiten',
-      text: 'Es gibt keine Live-Ortung der Busse. Fette Zeiten an einer Endstation sind offiziell. Zeiten mit ~ sind geschätzt, sei also etwas früher an der Haltestelle. Ist ein Fahrplan abgelaufen, sagt Carreira das und zeigt keine alten Zeiten.',
+      text: 'Es gibt keine Live-Ortung der Busse. Fett gedruckte Zeiten an einer Endhaltestelle sind offiziell. Zeiten mit ~ sind geschätzt, sei also etwas früher an der Haltestelle. Ist ein Fahrplan abgelaufen, sagt Carreira das und zeigt keine alten Zeiten.',
     },
     tickets: {
       title: 'Keine Tickets, keine Fähren',
@@ -76,10 +68,10 @@ export const more: Translations['more'] = {
     },
     coverage: {
       title: 'Insel für Insel',
-      text: 'Eine Insel erscheint erst, wenn ihre Daten geprüft sind. São Jorge und Flores sind noch nicht abgedeckt.',
+      text: 'Eine Insel erscheint erst, wenn ihre Daten geprüft sind. São Jorge und Flores sind noch nicht enthalten.',
     },
     privacy: {
-      title: 'Privat',
+      title: 'Datenschutz',
       text: 'Kein Konto, kein Standortzugriff, keine Analyse. Deine Suchen und gemerkten Einträge bleiben auf diesem Handy. Carreira kontaktiert nur den eigenen Fahrplanserver und, mit dem Pass, den Kartenanbieter. Den Kauf wickelt dein App-Store ab.',
     },
     operators: 'Betreiber und Quellen',

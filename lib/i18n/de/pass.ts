@@ -5,7 +5,7 @@ export const pass: Translations['pass'] = {
   title: 'Ganze Karte freischalten',
   benefits: {
     network: 'Alle Haltestellen, Linien und Fahrten auf einer Karte',
-    offline: 'Funktioniert auch ohne Internet',
+    offline: 'Auch offline nutzbar',
     support: 'Eine einmalige Zahlung, die die App unterstützt',
   },
   purchase: 'Pass kaufen',
@@ -14,7 +14,8 @@ export const pass: Translations['pass'] = {
   unavailableNote: 'Fahrpläne, Suche und Planung bleiben kostenlos.',
   purchased: 'Danke! Die ganze Karte ist freigeschaltet.',
   restored: 'Dein Pass ist wiederhergestellt.',
-  deferred: 'Der Store hat den Kauf noch nicht bestätigt. Tippe danach auf „Kauf wiederherstellen“.',
+  deferred:
+    'Der Store hat den Kauf noch nicht bestätigt. Sobald er bestätigt ist, tippe auf „Kauf wiederherstellen“.',
   nothingToRestore: 'Für dieses Store-Konto wurde kein Pass gefunden.',
   ownedTitle: 'Ganze Karte freigeschaltet',
   ownedNote: 'Danke, dass du Carreira unterstützt.',

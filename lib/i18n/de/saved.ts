@@ -4,7 +4,7 @@ export const saved: Translations['saved'] = {
   writeFailed: 'Das Speichern ist fehlgeschlagen. Gib Speicherplatz frei und versuche es erneut.',
   empty: {
     title: 'Noch nichts gemerkt. Plane eine Fahrt, um sie dir zu merken.',
-    message: 'Gemerkte Fahrten und Haltestellen mit Stern öffnen sich ohne Verbindung.',
+    message: 'Gemerkte Fahrten und Orte sind offline nutzbar.',
   },
   sections: {
     trips: 'Fahrten',
@@ -21,7 +21,6 @@ export const saved: Translations['saved'] = {
     notServed: 'Nicht mehr bedient',
     notDownloaded: 'Fahrplan nicht geladen',
   },
-  walkOnly: 'Zu Fuß',
   nextBus: 'nächster Bus {time}',
   nextBusOnDate: 'nächster Bus {{date}}, {time}',
   edit: '{{label}} umbenennen oder löschen',
@@ -53,10 +52,9 @@ export const saved: Translations['saved'] = {
     locationRemoved: '{{name}} wird nicht mehr bedient. Das sind deine gemerkten Zeiten.',
     unverified: 'Das sind deine gemerkten Zeiten. Lade den Fahrplan, um sie zu prüfen.',
     alternatives: 'Im aktuellen Fahrplan',
-    noAlternatives: 'An diesem Tag verbindet kein Bus diese Orte',
     past: 'Diese Fahrt ist vorbei.',
-    nextBuses: 'Verpasst? Nächste Busse zeigen',
-    anotherDay: 'Anderen Tag planen',
+    nextBuses: 'Verpasst? Nächste Busse anzeigen',
+    anotherDay: 'Für anderen Tag planen',
   },
   today: {
     heading: 'Deine Fahrt heute',

@@ -10,6 +10,13 @@ export const common = {
   tomorrow: 'Tomorrow',
   planTrip: 'Plan a trip',
   fromTo: '{{origin}} to {{destination}}',
+  headsign: 'to {{headsign}}',
+  walkOnly: 'Walk',
+  viewOnMap: 'View on map',
+  routeCount_one: '{{count}} route',
+  routeCount_other: '{{count}} routes',
+  stopCount_one: '{{count}} stop',
+  stopCount_other: '{{count}} stops',
   azoresTime: 'Azores time',
   decimalSeparator: '.',
   tabs: {
@@ -20,6 +27,7 @@ export const common = {
   },
   pastDate: 'This date has passed',
   showToday: 'Show today',
+  showDate: 'Show {{date}}',
   dayTypeLabel: 'Day type',
   dayType: {
     weekday: 'Weekday',

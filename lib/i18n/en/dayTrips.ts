@@ -19,6 +19,6 @@ export const dayTrips = {
   allReturns: 'All buses back',
   empty: {
     title: 'No day trip on this day',
-    message: 'No place can be reached by bus from {{origin}} and left again in time.',
+    message: 'No bus from {{origin}} gets you there and back in time.',
   },
 };

@@ -1,10 +1,6 @@
 export const islands = {
   eyebrow: 'Carreira · Azores buses, offline',
   title: 'Which island are you visiting?',
-  routeCount_one: '{{count}} route',
-  routeCount_other: '{{count}} routes',
-  stopCount_one: '{{count}} stop',
-  stopCount_other: '{{count}} stops',
   downloading: 'Downloading, {{percent}}%',
   downloadProgress: 'Download of {{island}}',
   downloadFailed: 'Download failed. Tap to try again',

@@ -1,12 +1,11 @@
 export const itinerary = {
-  headsign: 'to {{headsign}}',
   estimatedBoarding: 'Estimated time. Be there 5 minutes early.',
   walk: 'Walk about {{distance}}',
   transfer: {
     title: 'Change',
     wait: 'Change · wait {{duration}}',
     tight: 'Change · only {{duration}} to spare',
-    tightWarning: 'It rests on an estimated time, so you could miss it.',
+    tightWarning: 'This relies on an estimated time, so you could miss it.',
     fallback: 'If you miss it, the next way leaves at {departure} and arrives at {arrival}.',
     noFallback: 'If you miss it, there is no later bus to your destination that day.',
   },
@@ -14,7 +13,6 @@ export const itinerary = {
     site: 'The stop {{stop}} is {{distance}} from {{place}} in a straight line. Allow time to walk.',
     settlement: 'The stop {{stop}} is {{distance}} from the centre of {{place}} in a straight line.',
   },
-  viewOnMap: 'View on map',
   save_one: 'Save trip',
   save_other: 'Save both trips',
   saved: 'Saved',

@@ -2,7 +2,7 @@ export const pass = {
   name: 'Supporter pass',
   title: 'Unlock full map',
   benefits: {
-    network: 'Every stop, line and trip on one map',
+    network: 'Every stop, route and trip on one map',
     offline: 'Works without a connection',
     support: 'One payment that supports the app',
   },

@@ -6,7 +6,7 @@ export const plan = {
   originPlaceholder: 'Choose a start',
   destinationPlaceholder: 'Choose a destination',
   swap: 'Swap start and destination',
-  modeLabel: 'Time means',
+  modeLabel: 'Departure or arrival',
   mode: {
     departAfter: 'Depart after',
     arriveBy: 'Arrive by',
@@ -15,7 +15,6 @@ export const plan = {
   resetTime: 'Leave now',
   azoresTimeNote: 'Azores time, where it is {{time}} now',
   submit: 'Plan',
-  dayTrips: 'Day trips',
   dayTripsFrom: 'There and back from {{origin}}',
   dayTripsHint: 'See where you can get to, and back',
   departures: 'Departures',

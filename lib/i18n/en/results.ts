@@ -5,7 +5,6 @@ export const results = {
     allDay: 'all day',
   },
   direct: 'Direct',
-  walkOnly: 'Walk',
   transferCount_one: '{{count}} change',
   transferCount_other: '{{count}} changes',
   spokenRoute: 'bus {{route}}',
@@ -39,7 +38,6 @@ export const results = {
     arrival: 'Arrives in {{origin}} at {arrival}.',
     previous: 'The one before it leaves at {previous}.',
     stay: 'That gives you up to {{duration}} in {{destination}}.',
-    none: 'No bus back',
     noneOnDate:
       'No bus returns to {{origin}} on this day. Plan to stay the night, or arrange another way back.',
     noneAfterArrival:
@@ -57,7 +55,6 @@ export const results = {
     noNextBus: 'This timetable has no connection on a later day.',
     nextDay: 'Try the next day',
     pickDayType: 'Pick another day type',
-    showDate: 'Show {{date}}',
     showWholeDay: 'Show the whole day',
     noDateOfType: 'None left in this timetable',
   },
@@ -67,7 +64,7 @@ export const results = {
   },
   samePlace: {
     title: 'You’re already there',
-    message: 'The start and the destination are the same place.',
+    message: 'The start and destination are the same.',
   },
   changePlaces: 'Change the places',
   noStop: {

@@ -2,7 +2,7 @@ export const saved = {
   writeFailed: 'That could not be saved. Free up some space on your phone and try again.',
   empty: {
     title: 'Nothing saved yet. Plan a trip to save it.',
-    message: 'Saved trips and starred stops open with no connection.',
+    message: 'Saved trips and places work offline.',
   },
   sections: {
     trips: 'Trips',
@@ -20,7 +20,6 @@ export const saved = {
     notServed: 'Stop no longer served',
     notDownloaded: 'Timetable not downloaded',
   },
-  walkOnly: 'Walk',
   nextBus: 'next bus {time}',
   nextBusOnDate: 'next bus {{date}}, {time}',
   edit: 'Rename or delete {{label}}',
@@ -52,7 +51,6 @@ export const saved = {
     locationRemoved: '{{name}} is no longer served. These are the times you saved.',
     unverified: 'These are the times you saved. Download the timetable to check them.',
     alternatives: 'In the current timetable',
-    noAlternatives: 'No bus connects these places on this day',
     past: 'This trip is in the past.',
     nextBuses: 'Missed it? See the next buses',
     anotherDay: 'Plan another day',

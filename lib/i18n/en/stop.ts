@@ -1,6 +1,5 @@
 export const stop = {
   subtitle: 'Stop on {{island}}',
-  viewOnMap: 'View on map',
   planFrom: 'Plan from here',
   planTo: 'Plan to here',
   dayTrips: 'Day trips from here',
@@ -8,14 +7,11 @@ export const stop = {
   holiday: 'Public holiday: {{name}}',
   showEarlier_one: 'Show {{count}} earlier',
   showEarlier_other: 'Show {{count}} earlier',
-  showDate: 'Show {{date}}',
   noDateOfType: 'This timetable has no later date of that kind',
   departure: {
     route: 'Route {{route}} to {{headsign}}',
-    headsign: 'to {{headsign}}',
     now: 'Now',
     countdown: 'in {{duration}}',
-    departed: 'Departed',
     last: 'Last bus',
     afterMidnight: 'After midnight',
     nightService: '{{weekday}} night service',

@@ -12,6 +12,13 @@ export const common: Translations['common'] = {
   tomorrow: 'Amanhã',
   planTrip: 'Planear uma viagem',
   fromTo: 'De {{origin}} para {{destination}}',
+  headsign: 'para {{headsign}}',
+  walkOnly: 'A pé',
+  viewOnMap: 'Ver no mapa',
+  routeCount_one: '{{count}} carreira',
+  routeCount_other: '{{count}} carreiras',
+  stopCount_one: '{{count}} paragem',
+  stopCount_other: '{{count}} paragens',
   azoresTime: 'Hora dos Açores',
   decimalSeparator: ',',
   tabs: {
@@ -22,6 +29,7 @@ export const common: Translations['common'] = {
   },
   pastDate: 'Esta data já passou',
   showToday: 'Ver hoje',
+  showDate: 'Ver {{date}}',
   dayTypeLabel: 'Tipo de dia',
   dayType: {
     weekday: 'Dia útil',
@@ -36,7 +44,7 @@ export const common: Translations['common'] = {
   validity: {
     title: 'Sem horários para esta data',
     expired: 'Este horário é válido até {{date}}. Ainda não há horários mais recentes',
-    notStarted: 'Este horário começa a {{date}}',
+    notStarted: 'Este horário entra em vigor a {{date}}',
     endingSoon: 'Este horário termina em breve, a {{date}}',
   },
   duration: {
@@ -44,7 +52,7 @@ export const common: Translations['common'] = {
     minutes: '{{count}} min',
   },
   spoken: {
-    estimated: 'cerca das {{time}}',
+    estimated: '{{time}} (hora estimada)',
     nextDay: '{{time}} do dia seguinte',
     previousDay: '{{time}} do dia anterior',
     timeRange: 'Partida: {{departure}}, chegada: {{arrival}}',
@@ -54,12 +62,12 @@ export const common: Translations['common'] = {
     minutes_other: '{{count}} minutos',
   },
   notFound: {
-    title: 'Não encontrámos isso',
-    message: 'A ligação pode estar incompleta, ou o horário pode ter mudado entretanto.',
+    title: 'Página não encontrada',
+    message: 'O endereço pode estar incompleto ou o horário pode ter mudado entretanto.',
   },
   recovery: {
     title: 'Algo correu mal',
-    message: 'Não foi possível mostrar este ecrã. Os seus horários e viagens guardadas estão a salvo.',
+    message: 'Não foi possível mostrar este ecrã. Os seus horários e as viagens guardadas estão a salvo.',
     action: 'Recomeçar',
   },
 };

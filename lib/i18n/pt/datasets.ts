@@ -8,7 +8,7 @@ export const datasets: Translations['datasets'] = {
     serverFailure: 'O servidor de horários está com um problema. Tente mais tarde.',
     refused: 'O servidor de horários não enviou o horário. Tente mais tarde.',
     invalidManifest:
-      'Não foi possível ler a lista de horários. Se esta rede Wi-Fi pede autenticação, faça-a primeiro.',
+      'Não foi possível ler a lista de horários. Se esta rede Wi-Fi o exigir, inicie sessão primeiro.',
     notPublished: 'O horário desta ilha ainda não está disponível.',
     corrupt: 'O horário transferido está danificado e não foi instalado.',
     unsupportedFormat: 'Este horário precisa de uma versão mais recente da Carreira. Atualize a aplicação.',

@@ -3,7 +3,7 @@ import type { Translations } from '../en';
 export const dayTrips: Translations['dayTrips'] = {
   title: 'Passeios de um dia',
   subtitle: 'Ida e volta, com pelo menos uma hora no local',
-  subtitleToday: 'Onde ainda pode ir hoje, e voltar',
+  subtitleToday: 'Aonde ainda pode ir e voltar hoje',
   backAnyTime: 'Voltar até…',
   backBy: 'Voltar até às {{time}}',
   clearBackBy: 'Remover a hora de regresso',
@@ -21,6 +21,6 @@ export const dayTrips: Translations['dayTrips'] = {
   allReturns: 'Todos os regressos',
   empty: {
     title: 'Nenhum passeio neste dia',
-    message: 'A partir de {{origin}}, não há local onde possa ir de autocarro e voltar a tempo.',
+    message: 'A partir de {{origin}}, não é possível ir e voltar a tempo de autocarro.',
   },
 };

@@ -3,28 +3,24 @@ import type { Translations } from '../en';
 export const islands: Translations['islands'] = {
   eyebrow: 'Carreira · Autocarros dos Açores, offline',
   title: 'Que ilha vai visitar?',
-  routeCount_one: '{{count}} carreira',
-  routeCount_other: '{{count}} carreiras',
-  stopCount_one: '{{count}} paragem',
-  stopCount_other: '{{count}} paragens',
   downloading: 'A transferir, {{percent}}%',
   downloadProgress: 'Transferência: {{island}}',
-  downloadFailed: 'A transferência falhou. Toque para repetir',
+  downloadFailed: 'A transferência falhou. Toque para tentar de novo',
   downloaded: 'Transferida',
   active: 'A sua ilha',
   download: 'Transferir {{island}}',
-  needsConnection: 'Ligue-se para transferir',
+  needsConnection: 'Precisa de Internet para transferir',
   notAvailable: 'Horário ainda não disponível',
   notCovered: 'Ainda sem cobertura',
   notCoveredMessage: '{{island}}: ainda sem cobertura',
   expired: 'Terminou a {{date}}',
   footnote:
-    'Uma ilha só aparece depois de o horário ser verificado. A Carreira não tem ligação a nenhum operador.',
+    'Uma ilha só aparece depois de o horário ser verificado. A Carreira é independente dos operadores.',
   change: '{{island}}. Mudar de ilha',
   choose: 'Escolher uma ilha',
   offline: {
     title: 'Está sem ligação',
-    message: 'Ligue-se uma vez para transferir um horário.',
+    message: 'Ligue-se à Internet uma vez para transferir um horário.',
   },
   reconnected: {
     title: 'Já tem ligação',
@@ -32,11 +28,11 @@ export const islands: Translations['islands'] = {
   },
   requestFailed: 'Não foi possível obter o horário',
   missing: {
-    title: '{{island}} ainda não está neste telemóvel',
-    message: 'Transfira o horário uma vez e passa a funcionar sem ligação.',
+    title: '{{island}}: horário por transferir',
+    message: 'Basta transferir o horário uma vez para o usar offline.',
   },
   damaged: {
-    title: 'Não é possível abrir o horário: {{island}}',
+    title: '{{island}}: não é possível abrir o horário',
     message: 'O ficheiro está em falta ou danificado. Transfira-o de novo; os itens guardados estão a salvo.',
   },
 };

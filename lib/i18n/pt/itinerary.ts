@@ -1,22 +1,20 @@
 import type { Translations } from '../en';
 
 export const itinerary: Translations['itinerary'] = {
-  headsign: 'para {{headsign}}',
   estimatedBoarding: 'Hora estimada. Chegue 5 minutos antes.',
   walk: 'A pé, cerca de {{distance}}',
   transfer: {
     title: 'Transbordo',
     wait: 'Transbordo · espera de {{duration}}',
     tight: 'Transbordo · só {{duration}} de folga',
-    tightWarning: 'Depende de uma hora estimada, pelo que pode perdê-lo.',
-    fallback: 'Se o perder, a alternativa seguinte parte às {departure} e chega às {arrival}.',
-    noFallback: 'Se o perder, não há outro autocarro para o seu destino nesse dia.',
+    tightWarning: 'A hora é estimada, pelo que pode perder o autocarro.',
+    fallback: 'Se perder o autocarro, a alternativa seguinte parte às {departure} e chega às {arrival}.',
+    noFallback: 'Se perder o autocarro, não há outro para o seu destino nesse dia.',
   },
   distantStop: {
-    site: 'A paragem {{stop}} fica a {{distance}} de {{place}} em linha reta. Conte com o percurso a pé.',
-    settlement: 'A paragem {{stop}} fica a {{distance}} do centro de {{place}} em linha reta.',
+    site: '{{place}}: a paragem {{stop}} fica a {{distance}} em linha reta. Conte com o percurso a pé.',
+    settlement: '{{place}}: a paragem {{stop}} fica a {{distance}} do centro, em linha reta.',
   },
-  viewOnMap: 'Ver no mapa',
   save_one: 'Guardar viagem',
   save_other: 'Guardar as duas viagens',
   saved: 'Guardada',
@@ -31,13 +29,13 @@ export const itinerary: Translations['itinerary'] = {
   },
   driver: {
     title: 'Mostrar ao motorista',
-    leg: 'Autocarro {{route}}, saída em {{stop}}',
+    leg: 'Autocarro {{route}}, saída na paragem {{stop}}',
     translation: 'Mostre este cartão ao entrar no autocarro.',
     previousStops: 'Paragens antes da sua',
   },
   contact: {
     title: 'Contactar o operador',
-    none: 'Não temos contacto deste operador. Pergunte ao motorista ou num posto de turismo.',
+    none: 'Não temos os contactos deste operador. Pergunte ao motorista ou num posto de turismo.',
     failed: 'Este telemóvel não consegue abrir {{contact}}',
   },
   withdrawn: {

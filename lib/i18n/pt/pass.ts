@@ -5,7 +5,7 @@ export const pass: Translations['pass'] = {
   title: 'Desbloquear o mapa completo',
   benefits: {
     network: 'Paragens, carreiras e viagens num só mapa',
-    offline: 'Funciona sem ligação à internet',
+    offline: 'Funciona offline',
     support: 'Um só pagamento, que apoia a aplicação',
   },
   purchase: 'Obter o passe',

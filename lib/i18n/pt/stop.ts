@@ -2,7 +2,6 @@ import type { Translations } from '../en';
 
 export const stop: Translations['stop'] = {
   subtitle: 'Paragem · {{island}}',
-  viewOnMap: 'Ver no mapa',
   planFrom: 'Partir daqui',
   planTo: 'Chegar aqui',
   dayTrips: 'Passeios a partir daqui',
@@ -10,14 +9,11 @@ export const stop: Translations['stop'] = {
   holiday: 'Feriado: {{name}}',
   showEarlier_one: 'Ver {{count}} anterior',
   showEarlier_other: 'Ver {{count}} anteriores',
-  showDate: 'Ver {{date}}',
   noDateOfType: 'Este horário não tem mais datas desse tipo',
   departure: {
     route: 'Carreira {{route}} para {{headsign}}',
-    headsign: 'para {{headsign}}',
     now: 'Agora',
     countdown: 'daqui a {{duration}}',
-    departed: 'Já partiu',
     last: 'Último autocarro',
     afterMidnight: 'Depois da meia-noite',
     nightService: 'Serviço noturno de {{weekday}}',
