@@ -3,6 +3,7 @@ import type { ValidityWindow } from '../../lib/timetable/calendar';
 import {
   DATASET_FORMAT_VERSION,
   type Dataset,
+  type DayType,
   type Place,
   type Route,
   type Service,
@@ -22,6 +23,8 @@ import { buildStopTimes } from './stopTimes';
 
 type GetStops = (trip: SourceTrip) => SourceStop[];
 
+const TRIP_ID_SUFFIXES: Record<DayType, string> = { weekday: 'week', saturday: 'sat', sunday: 'sun' };
+
 function buildServicesByCalendarId(source: SourceTimetable, window: ValidityWindow): Map<string, Service[]> {
   const holidayNameByDate = new Map(source.holidays.map(({ date, name }) => [date, name]));
   return new Map(
@@ -35,13 +38,13 @@ function buildServicesByCalendarId(source: SourceTimetable, window: ValidityWind
   );
 }
 
-/** Refuses an oversized dataset before its stop times are built. The ids alone are a lower bound on its size. */
+/** Refuses an oversized dataset before its stop times are built. The stop ids alone are a lower bound on its size. */
 function checkLimits(selectedTrips: SelectedTrip[]): void {
   let stopTimeCount = 0;
   let idLength = 0;
   for (const { trip, services } of selectedTrips) {
     stopTimeCount += trip.calls.length * services.length;
-    for (const call of trip.calls) idLength += (trip.id.length + call.stopId.length) * services.length;
+    for (const call of trip.calls) idLength += call.stopId.length * services.length;
     checkStopTimeCount(stopTimeCount, trip.location);
     checkDatasetByteLength(idLength, trip.location);
   }
@@ -99,15 +102,26 @@ function buildRoutes(
   });
 }
 
+/**
+ * Numbers the trips in the order of their source ids, which breaks the planner's ties. A trip's id is repeated
+ * on each of its stop times, so a source's long ids would make the file a quarter larger and slower to load.
+ */
+function numberTrips(selectedTrips: SelectedTrip[]): Map<string, string> {
+  const sourceIds = selectedTrips.map(({ trip }) => trip.id).sort();
+  const digitCount = String(sourceIds.length).length;
+  return new Map(sourceIds.map((id, index) => [id, String(index + 1).padStart(digitCount, '0')]));
+}
+
 /** Writes each trip once per day type. */
 function buildTrips(selectedTrips: SelectedTrip[], getStops: GetStops) {
+  const numberBySourceId = numberTrips(selectedTrips);
   const trips: Trip[] = [];
   const stopTimes: StopTime[] = [];
   for (const { trip, services } of selectedTrips) {
     const stops = getStops(trip);
     const headsign = trip.headsign ?? stops[stops.length - 1].name;
     for (const service of services) {
-      const id = `${trip.id}:${service.dayType}`;
+      const id = `${numberBySourceId.get(trip.id)}:${TRIP_ID_SUFFIXES[service.dayType]}`;
       trips.push({
         id,
         routeId: trip.routeId,

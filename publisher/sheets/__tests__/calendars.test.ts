@@ -66,7 +66,7 @@ describe('days', () => {
 
   it('writes a Monday-to-Saturday trip once per day type', async () => {
     const { trips } = await buildWithDays('Mon-Sat');
-    expect(trips.map((trip) => trip.id)).toEqual(['1-0-0730:weekday', '1-0-0730:saturday']);
+    expect(trips.map((trip) => trip.id)).toEqual(['1:week', '1:sat']);
   });
 
   it('keeps a holiday trip on the Sunday service, with the name of the holiday', async () => {

@@ -83,7 +83,17 @@ describe('table cells', () => {
   it('gives distinct ids to trips with the same start', async () => {
     const table = createTable('Days,Tue,Wed', 'Alfa,07:00,07:00', 'Bravo,07:10,07:12');
     const { trips } = await buildValidSheets({ [TABLE_FILE]: table });
-    expect(trips.map((trip) => trip.id)).toEqual(['1-0-0700:weekday', '1-0-0700.2:weekday']);
+    expect(trips.map((trip) => trip.id)).toEqual(['1:week', '2:week']);
+  });
+
+  it('numbers the trips by their start, with ids that sort as the numbers do', async () => {
+    const hours = [19, 18, 17, 16, 15, 14, 13, 12, 11, 10];
+    const createRow = (name: string, minutes: string) =>
+      [name, ...hours.map((hour) => `${hour}:${minutes}`)].join();
+    const table = createTable(`Days${',Tue'.repeat(10)}`, createRow('Alfa', '00'), createRow('Bravo', '10'));
+    const { stopTimes } = await buildValidSheets({ [TABLE_FILE]: table });
+    const findTripId = (time: string) => stopTimes.find(({ departure }) => departure === time)?.tripId;
+    expect(['10:00:00', '19:00:00'].map(findTripId)).toEqual(['01:week', '10:week']);
   });
 });
 
