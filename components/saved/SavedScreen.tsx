@@ -20,7 +20,7 @@ import {
 import { RenameSheet } from './RenameSheet';
 import { SavedPlaceRow } from './SavedPlaceRow';
 import { SavedTripCard } from './SavedTripCard';
-import { isTrip, useSavedItemActions, type SavedListItem } from './useSavedItemActions';
+import { formatItemLabel, isTrip, useSavedItemActions, type SavedListItem } from './useSavedItemActions';
 
 interface SavedSection {
   key: 'trips' | 'places' | 'pastTrips';
@@ -90,7 +90,7 @@ export function SavedScreen() {
       />
       {editedItem && (
         <RenameSheet
-          label={editedItem.label}
+          label={formatItemLabel(editedItem, t)}
           onRename={(label) => renameItem(editedItem, label)}
           onDelete={() => {
             setEditedItem(null);

@@ -11,6 +11,7 @@ import { summarizeSavedTrip } from '../../lib/saved-items/tripResolution';
 import { radii, spacing } from '../../lib/theme';
 import type { ServiceDate } from '../../lib/timetable/calendar';
 import { AppText, useCardShadow } from '../ui';
+import { formatTripEndpoints, formatTripLabel, hasDefaultLabel } from './formatTripLabel';
 import { SavedItemRow } from './SavedItemRow';
 import { listTripWarnings, TripTimes, useSpokenTripTimes } from './TripTimes';
 
@@ -40,15 +41,13 @@ export const SavedTripCard = memo(function SavedTripCard({
   };
   const spokenTimes = useSpokenTripTimes(times);
 
-  const endpoints = t('common.fromTo', { origin: trip.origin.name, destination: trip.destination.name });
   const date = formatRelativeDate(trip.date, today);
-  // A trip that has not been renamed has its endpoints as its label.
-  const subtitle = trip.label === endpoints ? date : `${date} · ${endpoints}`;
+  const subtitle = hasDefaultLabel(trip, t) ? date : `${date} · ${formatTripEndpoints(trip, t)}`;
 
   return (
     <View style={[styles.card, styles.corners, useCardShadow()]}>
       <SavedItemRow
-        label={trip.label}
+        label={formatTripLabel(trip, t)}
         labelVariant="cardTitle"
         spokenSummary={`${subtitle}, ${spokenTimes}`}
         onOpen={() => router.push(createSavedTripLink(trip.id))}

@@ -23,6 +23,7 @@ import {
   UpdatesLinkButton,
 } from '../ui';
 import { AnotherDayButton } from './AnotherDayButton';
+import { formatTripLabel } from './formatTripLabel';
 import { SnapshotView } from './SnapshotView';
 import { TripAlternatives } from './TripAlternatives';
 import { TripChangeNotice } from './TripChangeNotice';
@@ -108,7 +109,7 @@ function ResolvedTrip({ trip, timetable }: { trip: SavedTrip; timetable: Timetab
         timetable={timetable}
         query={query}
         itinerary={itinerary}
-        title={trip.label}
+        title={formatTripLabel(trip, t)}
         notice={notice}
         isReturn={trip.isReturn}
         isSaved

@@ -6,6 +6,7 @@ import type { ItineraryDetail } from '../../lib/planner/types';
 import type { SavedTrip } from '../../lib/saved-items';
 import { ItineraryTimeline } from '../itinerary/ItineraryTimeline';
 import { Footnote, SampleNotice, Screen, ScreenScrollView, ScreenTitle } from '../ui';
+import { formatTripLabel } from './formatTripLabel';
 
 interface SnapshotViewProps {
   trip: SavedTrip;
@@ -25,7 +26,7 @@ export function SnapshotView({ trip, snapshot, areTimesHidden, notice, children 
   return (
     <Screen hasBackButton>
       <ScreenScrollView>
-        <ScreenTitle title={trip.label} subtitle={formatDate(trip.date, 'long')} />
+        <ScreenTitle title={formatTripLabel(trip, t)} subtitle={formatDate(trip.date, 'long')} />
         {!areTimesHidden && <SampleNotice provenance={trip} />}
         {notice}
         <ItineraryTimeline

@@ -14,6 +14,7 @@ import { isTripOnDate, selectCurrentTrip } from '../../lib/saved-items/tripSched
 import { spacing, useIsTextCramped } from '../../lib/theme';
 import { countMinutesUntil, type AzoresTime } from '../../lib/timetable/calendar';
 import { AppText, Icon, IconCircle, TimeSentence, TouchableCard } from '../ui';
+import { formatTripLabel } from './formatTripLabel';
 import { listTripWarnings, TripTimes, useSpokenTripTimes } from './TripTimes';
 
 interface CountdownCardProps {
@@ -27,6 +28,7 @@ function CountdownCard({ trip, summary, now }: CountdownCardProps) {
   const { formatDuration, formatSpokenDuration, formatSpokenSentence } = useFormatters();
   const router = useRouter();
   const isTextCramped = useIsTextCramped();
+  const tripLabel = formatTripLabel(trip, t);
   const tripTimes = { detail: summary.detail, warnings: listTripWarnings(summary, t) };
   const spokenTimes = useSpokenTripTimes(tripTimes);
   const departure = getDeparture(summary.detail);
@@ -46,7 +48,7 @@ function CountdownCard({ trip, summary, now }: CountdownCardProps) {
   return (
     <TouchableCard
       isHero
-      label={`${t('saved.today.heading')}: ${trip.label}, ${spokenHeadline}, ${spokenTimes}`}
+      label={`${t('saved.today.heading')}: ${tripLabel}, ${spokenHeadline}, ${spokenTimes}`}
       onPress={() => router.push(createSavedTripLink(trip.id))}
     >
       <View style={styles.header}>
@@ -65,7 +67,7 @@ function CountdownCard({ trip, summary, now }: CountdownCardProps) {
         <Icon name="chevron-forward" size={18} color="onHero" />
       </View>
       <AppText variant="small" color="onHeroMuted">
-        {trip.label}
+        {tripLabel}
       </AppText>
       <TripTimes {...tripTimes} timeColor="onHero" />
     </TouchableCard>

@@ -1,14 +1,20 @@
 import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
+import type { TFunction } from 'i18next';
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useSavedPlaces, useSavedTrips, type SavedPlace, type SavedTrip } from '../../lib/saved-items';
 import { useShowToast } from '../ui';
+import { formatTripLabel } from './formatTripLabel';
 
 export type SavedListItem = SavedPlace | SavedTrip;
 
 export function isTrip(item: SavedListItem): item is SavedTrip {
   return 'legsSnapshot' in item;
+}
+
+export function formatItemLabel(item: SavedListItem, t: TFunction): string {
+  return isTrip(item) ? formatTripLabel(item, t) : item.label;
 }
 
 export function useSavedItemActions() {
@@ -38,7 +44,7 @@ export function useSavedItemActions() {
       }
       void impactAsync(ImpactFeedbackStyle.Medium);
       showToast({
-        message: t('saved.deleted', { label: item.label }),
+        message: t('saved.deleted', { label: formatItemLabel(item, t) }),
         action: { label: t('saved.undo'), onPress: undoDeletion },
       });
       return true;

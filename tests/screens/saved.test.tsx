@@ -59,6 +59,14 @@ describe('Saved', () => {
     expect(impactAsync).toHaveBeenCalled();
   });
 
+  it('translates the default label of a trip that was saved in another language', async () => {
+    const trip = buildPicoTrip(PICO, { label: 'Madalena to Lajes do Pico' });
+    await renderSaved([trip], { settings: { language: 'de' } });
+
+    expect(screen.getByRole('button', { name: /^Madalena nach Lajes do Pico, Heute,/ })).toBeOnTheScreen();
+    expect(screen.queryByText('Madalena to Lajes do Pico')).toBeNull();
+  });
+
   it('keeps an item after a short swipe', async () => {
     await renderSaved([TRIP]);
     await swipeFirstRow(-40);
