@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useIslands } from '../../lib/datasets';
@@ -75,7 +75,13 @@ export function IslandChooserScreen() {
       </HeroScrollView>
       {/* Outside the list, so that it is in view whichever card was tapped. */}
       {banner && (
-        <View style={[styles.banner, { paddingBottom: Math.max(insets.bottom, spacing.md) }]}>{banner}</View>
+        <ScrollView
+          alwaysBounceVertical={false}
+          style={styles.bannerFrame}
+          contentContainerStyle={[styles.banner, { paddingBottom: Math.max(insets.bottom, spacing.md) }]}
+        >
+          {banner}
+        </ScrollView>
       )}
     </View>
   );
@@ -100,5 +106,7 @@ const styles = StyleSheet.create({
     borderCurve: 'continuous',
   },
   footnote: { marginTop: spacing.sm },
+  // With large text a long error scrolls, and leaves half of the screen to the list.
+  bannerFrame: { flexGrow: 0, flexShrink: 0, maxHeight: '50%' },
   banner: { paddingHorizontal: spacing.screenMargin, paddingTop: spacing.md },
 });

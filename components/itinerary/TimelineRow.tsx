@@ -71,7 +71,7 @@ export function TimelinePoint({ time, railAbove, railBelow, isMinor, children }:
         />
         <RailLine rail={railBelow} />
       </View>
-      <View style={styles.pointContent}>
+      <View style={[styles.pointContent, time && timeColumnWidth === 0 && styles.stackedPoint]}>
         {timeColumnWidth === 0 && timeLabel}
         {children}
       </View>
@@ -108,5 +108,6 @@ const styles = StyleSheet.create({
   marker: { width: 16, height: 16, borderWidth: 4, borderRadius: radii.pill, zIndex: 1 },
   minorMarker: { width: 11, height: 11, borderWidth: 2.5, borderRadius: radii.pill, zIndex: 1 },
   pointContent: { flex: 1, minHeight: MIN_TOUCH_TARGET, justifyContent: 'center' },
+  stackedPoint: { paddingTop: spacing.lg },
   segmentContent: { flex: 1, gap: spacing.sm },
 });

@@ -18,11 +18,16 @@ export function MapControls({ onRecentre, onZoom }: MapControlsProps) {
   return (
     <>
       <View style={[styles.left, { top }]}>
-        <BackButton />
+        <BackButton background="surfaceRaised" />
       </View>
       <View style={[styles.right, { top }]}>
-        <IconButton icon="scan-outline" label={t('map.recentre')} onPress={onRecentre} />
-        <View style={[styles.zoomButtons, shadow, { backgroundColor: colors.surface }]}>
+        <IconButton
+          icon="scan-outline"
+          label={t('map.recentre')}
+          background="surfaceRaised"
+          onPress={onRecentre}
+        />
+        <View style={[styles.zoomButtons, shadow, { backgroundColor: colors.surfaceRaised }]}>
           <IconButton icon="add" label={t('map.zoomIn')} background={null} onPress={() => onZoom(1)} />
           <Divider horizontalInset={spacing.sm} />
           <IconButton icon="remove" label={t('map.zoomOut')} background={null} onPress={() => onZoom(-1)} />

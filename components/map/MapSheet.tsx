@@ -11,8 +11,6 @@ import { radii, spacing, useTheme } from '../../lib/theme';
 import { AppText, IconButton, SheetHandle, type IconName } from '../ui';
 
 const MAX_HEIGHT_FRACTION = 0.56;
-/** The title does not scroll, so it must leave room for the content. */
-const MAX_TITLE_FONT_SCALE = 1.3;
 const SWIPE_DISTANCE = 32;
 const RETURN_TIMING = { duration: 180 };
 
@@ -51,9 +49,9 @@ export function MapSheet({ title, action, onHeightChange, children }: MapSheetPr
   return (
     <Animated.View style={[styles.container, offsetStyle]}>
       <AppText
-        variant="caption"
+        variant="mapCredit"
         color="onSurfaceMuted"
-        maxFontSizeMultiplier={1.2}
+
         style={[styles.attribution, { backgroundColor: colors.mapSea }]}
       >
         {tileSource?.attribution ?? t('map.outlineCredit')}
@@ -72,8 +70,8 @@ export function MapSheet({ title, action, onHeightChange, children }: MapSheetPr
               <AppText
                 role="heading"
                 aria-live="polite"
-                variant="cardTitle"
-                maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}
+                variant="sheetTitle"
+
                 style={styles.title}
               >
                 {title}
@@ -102,7 +100,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: 6,
     borderRadius: radii.badge,
     overflow: 'hidden',
-    fontSize: 10,
   },
   sheet: { borderTopLeftRadius: radii.sheet, borderTopRightRadius: radii.sheet, borderCurve: 'continuous' },
   header: {

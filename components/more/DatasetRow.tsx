@@ -54,6 +54,11 @@ export function DatasetRow({ island, today, onPress }: DatasetRowProps) {
   const { name, installed, progress } = island;
   const isDownloadable = !installed && progress === null && !island.isUnpublished;
   const title = isDownloadable ? t('islands.download', { island: name }) : name;
+  const actionIcon = installed ? (
+    <Icon name="chevron-forward" size={18} color="onSurfaceMuted" />
+  ) : (
+    isDownloadable && <IconCircle name="arrow-down" size={34} />
+  );
   return (
     <View>
       <Touchable
@@ -68,7 +73,12 @@ export function DatasetRow({ island, today, onPress }: DatasetRowProps) {
           </View>
         )}
         <View style={styles.text}>
-          <AppText variant="bodyStrong">{name}</AppText>
+          <View style={styles.nameRow}>
+            <AppText variant="bodyStrong" style={styles.name}>
+              {name}
+            </AppText>
+            {isTextCramped && actionIcon}
+          </View>
           {lines.map(({ text, color }) => (
             <AppText key={text} variant="caption" color={color}>
               {text}
@@ -82,8 +92,7 @@ export function DatasetRow({ island, today, onPress }: DatasetRowProps) {
             </View>
           )}
         </View>
-        {installed && <Icon name="chevron-forward" size={18} color="onSurfaceMuted" />}
-        {isDownloadable && <IconCircle name="arrow-down" size={34} />}
+        {!isTextCramped && actionIcon}
       </Touchable>
       {progress !== null && (
         <View style={styles.progress}>
@@ -111,6 +120,8 @@ const styles = StyleSheet.create({
     borderCurve: 'continuous',
   },
   text: { flex: 1, gap: 2 },
+  nameRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  name: { flex: 1 },
   badges: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xs, marginTop: spacing.xs },
   progress: { paddingHorizontal: spacing.lg, paddingBottom: spacing.md },
 });

@@ -49,5 +49,5 @@ export function RecentSearches({ timetable, onSelect }: RecentSearchesProps) {
 
 const styles = StyleSheet.create({
   header: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', justifyContent: 'space-between' },
-  clear: { marginRight: -spacing.sm },
+  clear: { paddingHorizontal: spacing.xs },
 });

@@ -5,7 +5,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { useFormatters } from '../../lib/i18n/useFormatters';
 import { listDaySummaries } from '../../lib/planner';
 import type { DayQuery } from '../../lib/planner/types';
-import { radii, spacing, useTheme } from '../../lib/theme';
+import { radii, spacing, useIsTextCramped, useTheme } from '../../lib/theme';
 import {
   addServiceDays,
   clampToValidity,
@@ -32,6 +32,7 @@ function DayTile({ date, itineraryCount, holidayLabel, isSelected, onPress }: Da
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { formatDate } = useFormatters();
+  const isCramped = useIsTextCramped();
   const detailColor = isSelected ? 'onInverseSurface' : 'onSurfaceMuted';
   const countText = itineraryCount === undefined ? null : t('results.week.count', { count: itineraryCount });
   const labelParts = [
@@ -45,7 +46,11 @@ function DayTile({ date, itineraryCount, holidayLabel, isSelected, onPress }: Da
       label={labelParts.filter(Boolean).join(', ')}
       aria-selected={isSelected}
       onPress={onPress}
-      style={[styles.tile, { backgroundColor: isSelected ? colors.inverseSurface : colors.surface }]}
+      style={[
+        styles.tile,
+        isCramped && styles.wideTile,
+        { backgroundColor: isSelected ? colors.inverseSurface : colors.surface },
+      ]}
     >
       <View style={styles.inlineRow}>
         <AppText variant="caption" color={detailColor}>
@@ -135,6 +140,7 @@ const styles = StyleSheet.create({
     borderRadius: radii.button,
     borderCurve: 'continuous',
   },
+  wideTile: { paddingHorizontal: spacing.sm },
   inlineRow: { flexDirection: 'row', alignItems: 'center', gap: 2 },
   count: { fontSize: 11 },
   holiday: { flexDirection: 'row', alignItems: 'center', gap: 6, marginHorizontal: spacing.xs },

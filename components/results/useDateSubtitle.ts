@@ -14,5 +14,5 @@ export function useDateSubtitle(timetable: Timetable, date: ServiceDate, details
   const timeZoneNote = !isDeviceOnAzoresTime(clock.getEpochMilliseconds()) && t('common.azoresTime');
   return [formatDate(date, 'long'), getHolidayLabel(timetable, date), ...details, timeZoneNote]
     .filter(Boolean)
-    .join(' · ');
+    .join('\u00A0· ');
 }

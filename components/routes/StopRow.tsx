@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { radii, useTheme } from '../../lib/theme';
 import { AppText, Touchable } from '../ui';
-import { NAME_LINE_HEIGHT, RAIL_WIDTH } from './grid/gridLayout';
+import { NAME_LINE_HEIGHT, NAME_MARGIN, RAIL_WIDTH } from './grid/gridLayout';
 
 interface StopRowProps {
   name: string;
@@ -56,5 +56,5 @@ const styles = StyleSheet.create({
     borderWidth: 2.5,
     borderRadius: radii.pill,
   },
-  name: { flex: 1, lineHeight: NAME_LINE_HEIGHT },
+  name: { flex: 1, marginRight: NAME_MARGIN, lineHeight: NAME_LINE_HEIGHT },
 });

@@ -100,6 +100,7 @@ function StopDetail({ timetable, location, initialDate }: StopDetailProps) {
                 isCompact
                 label={t('stop.showEarlier', { count: hiddenCount })}
                 onPress={() => setAreEarlierShown(true)}
+                style={styles.link}
               />
             )}
             {selectedDate !== null && isWithinValidity(now.date, island) && (
@@ -108,6 +109,7 @@ function StopDetail({ timetable, location, initialDate }: StopDetailProps) {
                 isCompact
                 label={t('common.showToday')}
                 onPress={() => selectDate(now.date)}
+                style={styles.link}
               />
             )}
           </View>
@@ -189,5 +191,6 @@ export function StopScreen({
 const styles = StyleSheet.create({
   header: { gap: 10 },
   listHeading: { minHeight: 44, flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between' },
+  link: { paddingHorizontal: spacing.xs },
   legend: { marginTop: spacing.lg },
 });

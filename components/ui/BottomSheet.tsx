@@ -78,7 +78,7 @@ export function BottomSheet({ title, onClose, children }: BottomSheetProps) {
               <View collapsable={false}>
                 <SheetHandle />
                 <View style={styles.header}>
-                  <AppText role="heading" variant="cardTitle" style={styles.fill}>
+                  <AppText role="heading" variant="sheetTitle" style={styles.fill}>
                     {title}
                   </AppText>
                   <IconButton

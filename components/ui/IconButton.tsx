@@ -8,7 +8,7 @@ import { Touchable, type TouchableProps } from './Touchable';
 interface IconButtonProps extends Omit<TouchableProps, 'children'> {
   icon: IconName;
   color?: ColorToken;
-  /** `surface` also has a shadow; null draws the icon alone. */
+  /** `surface` and `surfaceRaised` also have a shadow; null draws the icon alone. */
   background?: ColorToken | null;
 }
 
@@ -26,7 +26,7 @@ export function IconButton({
       style={[
         styles.button,
         background && { backgroundColor: colors[background] },
-        background === 'surface' && shadow,
+        (background === 'surface' || background === 'surfaceRaised') && shadow,
         style,
       ]}
       {...touchableProps}

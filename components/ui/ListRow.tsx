@@ -55,7 +55,9 @@ export function ListRow({
       {...touchableProps}
     >
       {content}
-      {trailing === undefined ? <Icon name="chevron-forward" size={18} color="onSurfaceMuted" /> : trailing}
+      {trailing === undefined
+        ? !isCramped && <Icon name="chevron-forward" size={18} color="onSurfaceMuted" />
+        : trailing}
     </Touchable>
   );
 }

@@ -61,6 +61,6 @@ const styles = StyleSheet.create({
     borderRadius: radii.button,
     borderCurve: 'continuous',
   },
-  body: { flexGrow: 1, flexBasis: 180, flexDirection: 'row', alignItems: 'center', gap: 10 },
+  body: { flexGrow: 1, flexBasis: 170, flexDirection: 'row', alignItems: 'center', gap: 10 },
   text: { flex: 1 },
 });

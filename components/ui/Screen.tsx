@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View, type ScrollViewProps, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { spacing, useTheme } from '../../lib/theme';
+import { spacing, useTheme, type ColorToken } from '../../lib/theme';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
 
@@ -14,9 +14,11 @@ export function useGoBack(): () => void {
   return () => (router.canGoBack() ? router.back() : router.replace('/'));
 }
 
-export function BackButton() {
+export function BackButton({ background }: { background?: ColorToken }) {
   const { t } = useTranslation();
-  return <IconButton icon="chevron-back" label={t('common.back')} onPress={useGoBack()} />;
+  return (
+    <IconButton icon="chevron-back" label={t('common.back')} background={background} onPress={useGoBack()} />
+  );
 }
 
 interface ScreenProps {

@@ -31,8 +31,10 @@ interface TimeSentenceProps extends TimeTextProps {
 /** A sentence whose times are `TimeLabel`s, read as one phrase. */
 export function TimeSentence({ template, times, variant, color, ...textProps }: TimeSentenceProps) {
   const { formatSpokenSentence } = useFormatters();
+  // A no-break space keeps a time on the line of its preposition.
+  const text = template.replace(/( \S{2,3}) \{/g, '$1\u00A0{');
   // Splitting on a capture group leaves the placeholder names at the odd indexes.
-  const parts = template.split(new RegExp(`\\{(${Object.keys(times).join('|')})\\}`));
+  const parts = text.split(new RegExp(`\\{(${Object.keys(times).join('|')})\\}`));
   return (
     <AppText
       aria-label={formatSpokenSentence(template, times)}

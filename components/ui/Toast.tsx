@@ -4,7 +4,7 @@ import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import Animated, { FadeInDown } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { radii, spacing, useTheme } from '../../lib/theme';
+import { radii, spacing, useIsTextCramped, useTheme } from '../../lib/theme';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { Touchable } from './Touchable';
@@ -19,6 +19,8 @@ const SHORT_DURATION_MILLISECONDS = 4000;
 const LONG_DURATION_MILLISECONDS = 8000;
 /** Clears the tab bar and a screen's footer. */
 const BOTTOM_OFFSET = 92;
+/** Clears a footer whose buttons wrap onto two rows. */
+const CRAMPED_BOTTOM_OFFSET = 164;
 
 const ToastContext = createContext<(toast: ToastOptions) => void>(() => {
   throw new Error('useShowToast requires a ToastProvider');
@@ -32,20 +34,35 @@ export function useShowToast() {
 function ToastView({ toast, onDismiss }: { toast: ToastOptions; onDismiss(): void }) {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
+  const isCramped = useIsTextCramped();
   const { message, isError, action } = toast;
   return (
     <Animated.View
       entering={FadeInDown.duration(180)}
-      style={[styles.position, { bottom: insets.bottom + BOTTOM_OFFSET }]}
+      style={[
+        styles.position,
+        { bottom: insets.bottom + (isCramped ? CRAMPED_BOTTOM_OFFSET : BOTTOM_OFFSET) },
+      ]}
     >
       <View
-        style={[styles.toast, { backgroundColor: colors.inverseSurface, borderColor: colors.background }]}
+        style={[
+          styles.toast,
+          !isCramped && styles.inline,
+          { backgroundColor: colors.inverseSurface, borderColor: colors.background },
+        ]}
       >
-        <Icon
-          name={isError ? 'alert-circle' : 'checkmark-circle'}
-          color={isError ? 'inversePrimary' : 'onInverseSurface'}
-        />
-        <AppText role="alert" variant="smallMedium" color="onInverseSurface" style={styles.message}>
+        {!isCramped && (
+          <Icon
+            name={isError ? 'alert-circle' : 'checkmark-circle'}
+            color={isError ? 'inversePrimary' : 'onInverseSurface'}
+          />
+        )}
+        <AppText
+          role="alert"
+          variant="smallMedium"
+          color="onInverseSurface"
+          style={[styles.message, !isCramped && styles.fill]}
+        >
           {message}
         </AppText>
         {action && (
@@ -97,15 +114,14 @@ const styles = StyleSheet.create({
   position: { position: 'absolute', left: spacing.screenMargin, right: spacing.screenMargin },
   toast: {
     minHeight: 52,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 10,
     paddingHorizontal: spacing.lg,
     // Separates the toast from a hero card behind it.
     borderWidth: 2,
     borderRadius: radii.button,
     borderCurve: 'continuous',
   },
-  message: { flex: 1, paddingVertical: spacing.md },
+  inline: { flexDirection: 'row', alignItems: 'center', gap: 10 },
+  fill: { flex: 1 },
+  message: { paddingVertical: spacing.md },
   action: { alignItems: 'flex-end', justifyContent: 'center' },
 });

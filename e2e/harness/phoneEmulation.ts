@@ -29,9 +29,10 @@ export async function emulateConnectivity(page: Page): Promise<void> {
 /** Scales text as a phone does: icons keep their size, and each text variant stops at its maximum scale. */
 export async function emulateFontScale(page: Page, fontScale: number): Promise<void> {
   const rules = [`body, input, textarea { text-size-adjust: ${fontScale * 100}% }`];
-  for (const [variant, { fontSize }] of Object.entries(textVariants)) {
+  for (const [variant, { fontSize, lineHeight }] of Object.entries(textVariants)) {
     const variantScale = Math.min(fontScale, getMaxFontScale(variant as TextVariant));
-    rules.push(`[style*="font-size: ${fontSize}px"] { text-size-adjust: ${variantScale * 100}% }`);
+    const selector = `[style*="font-size: ${fontSize}px"][style*="line-height: ${lineHeight}px"]`;
+    rules.push(`${selector} { text-size-adjust: ${variantScale * 100}% }`);
   }
   rules.push('[style*="font-family: ionicons"] { text-size-adjust: 100% }');
 

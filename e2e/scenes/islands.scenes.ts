@@ -28,6 +28,14 @@ export const scenes: Scene[] = [
     },
   },
   {
+    name: 'islands-server-error',
+    async arrange({ app, page, t }) {
+      app.setScenario({ name: 'serverError' });
+      await app.open({ islands: [] });
+      await expect(page.getByText(t('islands.requestFailed'))).toBeVisible();
+    },
+  },
+  {
     name: 'island-not-downloaded',
     async arrange({ app, page, t }) {
       await app.open({ url: createResultsUrl({ islandId: 'faial', from: 'horta', to: 'capelo' }) });

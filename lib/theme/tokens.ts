@@ -22,6 +22,7 @@ export const textVariants = {
   display: { ...serif, fontSize: 32, lineHeight: 38 },
   title: { ...serif, fontSize: 26, lineHeight: 32 },
   cardTitle: { ...serif, fontSize: 19, lineHeight: 25 },
+  sheetTitle: { ...serif, fontSize: 19, lineHeight: 24 },
   headline: { fontFamily: fontFamilies.semiBold, fontSize: 22, lineHeight: 28 },
   subheading: { fontFamily: fontFamilies.semiBold, fontSize: 18, lineHeight: 24 },
   body: { fontFamily: fontFamilies.regular, fontSize: 16, lineHeight: 22 },
@@ -31,6 +32,7 @@ export const textVariants = {
   smallStrong: { fontFamily: fontFamilies.semiBold, fontSize: 14, lineHeight: 20 },
   caption: { fontFamily: fontFamilies.regular, fontSize: 12, lineHeight: 16 },
   captionStrong: { fontFamily: fontFamilies.semiBold, fontSize: 12, lineHeight: 16 },
+  mapCredit: { fontFamily: fontFamilies.regular, fontSize: 10, lineHeight: 14 },
   overline: {
     fontFamily: fontFamilies.semiBold,
     fontSize: 11,
@@ -52,8 +54,15 @@ export type TextVariant = keyof typeof textVariants;
 /** Titles stop growing at this size, so that a long place name still fits a line at 200% text. */
 const MAX_FONT_SIZE = 40;
 
+/** Text that does not scroll grows less, so that it leaves room for the content. */
+const FIXED_TEXT_MAX_SCALES: Partial<Record<TextVariant, number>> = {
+  sheetTitle: 1.4,
+  mapCredit: 1.2,
+  tabLabel: 1.1,
+};
+
 export function getMaxFontScale(variant: TextVariant): number {
-  // Four labels share one row, so they barely grow, as in the system tab bars.
-  if (variant === 'tabLabel') return 1.1;
-  return Math.max(1, Math.min(2, MAX_FONT_SIZE / textVariants[variant].fontSize));
+  return (
+    FIXED_TEXT_MAX_SCALES[variant] ?? Math.max(1, Math.min(2, MAX_FONT_SIZE / textVariants[variant].fontSize))
+  );
 }

@@ -14,6 +14,7 @@ export interface GridLayout {
 }
 
 export const RAIL_WIDTH = 40;
+export const NAME_MARGIN = 4;
 export const NAME_LINE_HEIGHT = 18;
 
 // These sizes are in points at a font scale of 1.
@@ -62,7 +63,7 @@ export function computeGridLayout(grid: RouteGrid, width: number, fontScale: num
 
   const charactersPerLine = Math.max(
     1,
-    Math.floor((stopColumnWidth - RAIL_WIDTH) / (CHARACTER_WIDTH * scale)),
+    Math.floor((stopColumnWidth - RAIL_WIDTH - NAME_MARGIN) / (CHARACTER_WIDTH * scale)),
   );
   const nameLineCounts = stops.map(({ name }) => estimateLineCount(name, charactersPerLine));
   const headerHeight = Math.ceil(MIN_TOUCH_TARGET * Math.max(1, scale * 0.85));

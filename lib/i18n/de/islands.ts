@@ -20,7 +20,7 @@ export const islands: Translations['islands'] = {
   choose: 'Insel wählen',
   offline: {
     title: 'Du bist offline',
-    message: 'Geh einmal online, um einen Fahrplan zu laden.',
+    message: 'Geh zum Laden kurz online.',
   },
   reconnected: {
     title: 'Du bist wieder online',
