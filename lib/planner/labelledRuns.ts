@@ -78,13 +78,22 @@ function listNextRuns(network: Network, round: Round, run: Run, boardingRow: num
   return boardingRowByRun;
 }
 
-/** Lists every sequence of `busCount` runs that boards at `boardingRow` and that the labels allow. */
-export function listRunSequences(state: RaptorState, boardingRow: number, busCount: number): Run[][] {
+/**
+ * Lists every sequence of `busCount` runs that boards at `boardingRow` and that the labels allow. It never
+ * continues from a run for which `isLastRun` is true.
+ */
+export function listRunSequences(
+  state: RaptorState,
+  boardingRow: number,
+  busCount: number,
+  isLastRun: (run: Run, boardingRow: number) => boolean,
+): Run[][] {
   const run = getRunAtRow(state.network, boardingRow);
   if (busCount === 1) return [[run]];
+  if (isLastRun(run, boardingRow)) return [];
   const sequences: Run[][] = [];
   listNextRuns(state.network, state.rounds[busCount - 2], run, boardingRow).forEach((nextBoardingRow) => {
-    listRunSequences(state, nextBoardingRow, busCount - 1).forEach((nextRuns) => {
+    listRunSequences(state, nextBoardingRow, busCount - 1, isLastRun).forEach((nextRuns) => {
       sequences.push([run].concat(nextRuns));
     });
   });

@@ -157,15 +157,15 @@ function listRides(runs: Run[], boarding: Boarding, alightingCallIndex: number):
   return rides;
 }
 
-/** Returns when `run` first reaches one of the destination's own stops, or `MAX_MINUTES`. */
-function findDestinationStopArrival(context: PathContext, run: Run, boardings: (Boarding | null)[]): number {
-  let minutes = MAX_MINUTES;
-  context.alightingCalls.byPattern.get(run.firstCall)?.forEach(({ call, link }) => {
+/** Returns when `run` first reaches one of the destination's own stops from `minCallIndex` on, or `MAX_MINUTES`. */
+export function findDestinationStopArrival(context: PathContext, run: Run, minCallIndex: number): number {
+  const calls = context.alightingCalls.byPattern.get(run.firstCall);
+  if (!calls) return MAX_MINUTES;
+  return calls.reduce((minutes, { call, link }) => {
     const callIndex = call - run.firstCall;
-    if (link.walkMeters > 0 || !boardings[callIndex]) return;
-    minutes = Math.min(minutes, context.network.arrivalMinutes[run.firstRow + callIndex]);
-  });
-  return minutes;
+    if (link.walkMeters > 0 || callIndex < minCallIndex) return minutes;
+    return Math.min(minutes, context.network.arrivalMinutes[run.firstRow + callIndex]);
+  }, MAX_MINUTES);
 }
 
 /**
@@ -178,7 +178,9 @@ export function selectPath(context: PathContext, runs: Run[]): Path | null {
   let boardings = boardFirstRun(context, runs[0]);
   let earlierBusArrivalMinutes = MAX_MINUTES;
   for (let index = 1; index < runs.length; index++) {
-    const minutes = findDestinationStopArrival(context, runs[index - 1], boardings);
+    const minCallIndex = boardings.findIndex(Boolean);
+    if (minCallIndex < 0) return null;
+    const minutes = findDestinationStopArrival(context, runs[index - 1], minCallIndex);
     earlierBusArrivalMinutes = Math.min(earlierBusArrivalMinutes, minutes);
     boardings = boardNextRun(context, runs[index - 1], boardings, runs[index]);
   }

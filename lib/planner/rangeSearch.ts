@@ -4,9 +4,9 @@ import { listAlightingCalls, listBoardingCalls, tightenDepartureBound } from './
 import type { EndpointPair } from './endpoints';
 import { listLatestFirstBuses, listRunSequences, type FirstBus } from './labelledRuns';
 import { MAX_MINUTES, MIN_MINUTES } from './limits';
-import type { DatedTrip, Network } from './network';
+import type { DatedTrip, Network, Run } from './network';
 import { measureOriginReaches } from './originReach';
-import { selectPath, type Path, type PathContext } from './pathSelection';
+import { findDestinationStopArrival, selectPath, type Path, type PathContext } from './pathSelection';
 import { addArrival, createRaptorState, type RaptorState } from './raptor';
 
 export interface SearchOptions {
@@ -47,10 +47,13 @@ function findBestPath(search: Search, firstBuses: FirstBus[], busCount: number, 
   const { timetable, context, state, excludedTrip } = search;
   const isExcluded = ({ tripIndex, dayOffset }: DatedTrip) =>
     tripIndex === excludedTrip?.tripIndex && dayOffset === excludedTrip.dayOffset;
+  // `selectPath` would reject each continuation. After a night bus there are thousands: one per later bus.
+  const isAtDestination = (run: Run, boardingRow: number) =>
+    findDestinationStopArrival(context, run, boardingRow - run.firstRow + 1) <= arrivalMinutes;
 
   let best: Path | null = null;
   for (const { row, departureMinutes } of firstBuses) {
-    for (const runs of listRunSequences(state, row, busCount)) {
+    for (const runs of listRunSequences(state, row, busCount, isAtDestination)) {
       const path = runs.some(isExcluded) ? null : selectPath(context, runs);
       if (path?.departureMinutes !== departureMinutes || path.arrivalMinutes !== arrivalMinutes) continue;
       if (!best || isBetterTiedPath(timetable, path, best)) best = path;

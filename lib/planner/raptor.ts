@@ -1,6 +1,6 @@
 import { CALL_PICKUP } from '../timetable/callTable';
 import { MAX_MINUTES, MIN_MINUTES, MIN_TRANSFER_MINUTES } from './limits';
-import { findLatestRow, NO_ROW, type Network } from './network';
+import { NO_ROW, type Network } from './network';
 import type { Reach } from './originReach';
 
 // Range RAPTOR (Delling, Pajor and Werneck, 2012), run backward from the destination. The caller adds the
@@ -172,8 +172,8 @@ function relaxFootpaths(state: RaptorState, round: Round, precedingRound: Round)
  * makes the transfer. Then rounds the stop's label up, as `Round.latestArrivals` describes.
  */
 function scanPatterns(state: RaptorState, round: Round, precedingRound: Round): void {
-  const { network, improvedArrivals } = state;
-  const { callCounts, firstRows, lastRows, arrivalMinutes } = network;
+  const { improvedArrivals } = state;
+  const { callCounts, firstRows, lastRows, arrivalMinutes } = state.network;
   const { latestArrivals, trace } = round;
   const { latestRows } = precedingRound;
   const { dropOffCalls } = precedingRound.reach;
@@ -197,7 +197,6 @@ function scanPatterns(state: RaptorState, round: Round, precedingRound: Round): 
       if (row > lastRow) continue;
       let rowMinutes = arrivalMinutes[row];
       if (rowMinutes <= minutes) {
-        if (labelRow === NO_ROW) row = findLatestRow(network, arrivalMinutes, call, minutes);
         do {
           row += runStride;
           rowMinutes = row > lastRow ? MAX_MINUTES : arrivalMinutes[row];
