@@ -1,10 +1,18 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { useAzoresToday } from '../../lib/clock/useAzoresNow';
 import type { IslandView } from '../../lib/datasets';
+import { joinDetails } from '../../lib/i18n/joinDetails';
 import { useFormatters } from '../../lib/i18n/useFormatters';
-import { radii, spacing, useIsTextCramped, useTheme, type ColorToken } from '../../lib/theme';
+import {
+  radii,
+  spacing,
+  useIsScreenNarrow,
+  useIsTextCramped,
+  useTheme,
+  type ColorToken,
+} from '../../lib/theme';
 import { AppText, Icon, IconCircle, IslandSilhouette, ProgressBar, SkeletonBar, TouchableCard } from '../ui';
 
 interface IslandCardProps {
@@ -35,7 +43,7 @@ function useDetailLines({ island, manifestStatus }: IslandCardProps): DetailLine
   const stopCount = t('common.stopCount', { count: dataset.stopCount });
   const lines: DetailLine[] = [
     { text: dataset.operatorName, isStrong: true },
-    { text: `${routeCount} · ${stopCount}` },
+    { text: joinDetails([routeCount, stopCount]) },
   ];
   if (downloadState === 'downloading') {
     lines.push({ text: t('islands.downloading', { percent: Math.round((progress ?? 0) * 100) }) });
@@ -69,12 +77,12 @@ export function IslandCard(props: IslandCardProps) {
   const { island, isActive, onPress } = props;
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const { width } = useWindowDimensions();
+  const isNarrow = useIsScreenNarrow();
   const isCramped = useIsTextCramped();
   const lines = useDetailLines(props);
   const isUnavailable = !island.covered || island.isUnpublished;
   const isDownloading = island.downloadState === 'downloading';
-  const thumbnailWidth = width < 360 ? 60 : 78;
+  const thumbnailWidth = isNarrow ? 48 : 78;
   const readyLabel = isActive ? t('islands.active') : t('islands.downloaded');
   const labelParts = [
     island.name,
@@ -87,7 +95,11 @@ export function IslandCard(props: IslandCardProps) {
       label={labelParts.join(', ')}
       aria-busy={isDownloading}
       onPress={onPress}
-      style={[styles.card, isUnavailable && { backgroundColor: colors.surfaceMuted, boxShadow: 'none' }]}
+      style={[
+        styles.card,
+        isNarrow && styles.narrowCard,
+        isUnavailable && { backgroundColor: colors.surfaceMuted, boxShadow: 'none' },
+      ]}
     >
       {!isCramped && (
         <View
@@ -143,6 +155,7 @@ const styles = StyleSheet.create({
     padding: 10,
     paddingRight: spacing.md,
   },
+  narrowCard: { gap: spacing.sm },
   thumbnail: {
     alignSelf: 'stretch',
     alignItems: 'center',
@@ -153,5 +166,11 @@ const styles = StyleSheet.create({
   dimmed: { opacity: 0.45 },
   text: { flex: 1, paddingBottom: 2 },
   footer: { gap: 6, marginTop: 6 },
-  activeIcon: { padding: 9, borderRadius: radii.pill },
+  activeIcon: {
+    width: 38,
+    height: 38,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.pill,
+  },
 });

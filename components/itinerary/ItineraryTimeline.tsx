@@ -3,6 +3,7 @@ import { Fragment, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { preventNumberBreaks } from '../../lib/i18n/joinDetails';
 import { useFormatters } from '../../lib/i18n/useFormatters';
 import { createStopLink } from '../../lib/navigation/links';
 import type { ItineraryDetail, LegDetail, Waypoint } from '../../lib/planner/types';
@@ -90,7 +91,9 @@ function BusSection({ leg, rail, ...options }: LegSectionProps<'bus'>) {
             style={styles.inlineRow}
           >
             <AppText variant="small" color={canExpand ? 'link' : 'onSurfaceMuted'} style={styles.inlineText}>
-              {hasTimes ? `${stopCountText} · ${formatDuration(durationMinutes)}` : stopCountText}
+              {hasTimes
+                ? `${stopCountText} · ${preventNumberBreaks(formatDuration(durationMinutes))}`
+                : stopCountText}
             </AppText>
             {canExpand && <Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} size={14} color="link" />}
           </Touchable>
@@ -126,7 +129,7 @@ function WalkSection({ leg, rail, areTimesHidden }: LegSectionProps<'walk'>) {
           aria-label={`${walkText}, ${formatSpokenDuration(durationMinutes)}`}
           style={styles.inlineText}
         >
-          {`${walkText} · ${formatDuration(durationMinutes)}`}
+          {`${walkText} · ${preventNumberBreaks(formatDuration(durationMinutes))}`}
         </AppText>
       </View>
     </TimelineSegment>

@@ -45,7 +45,9 @@ export function OperatorContact({ island: { operatorName }, provenance }: Operat
           role="link"
           icon={link.icon}
           iconTone="neutral"
-          title={link.text}
+          // Zero-width spaces let a long email address wrap at its "@".
+          title={link.text.replace('@', '\u200B@\u200B')}
+          label={`${link.text}, ${operatorName}`}
           subtitle={operatorName}
           trailing={<Icon name="open-outline" size={18} color="onSurfaceMuted" />}
           onPress={() => openLink(link)}

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { preventNumberBreaks } from '../../lib/i18n/joinDetails';
 import { useFormatters } from '../../lib/i18n/useFormatters';
 import { radii, spacing, useTheme } from '../../lib/theme';
 import { AppText } from '../ui';
@@ -32,7 +33,7 @@ export function TransferBox({ waitMinutes, isTight, children }: TransferBoxProps
         color={isTight ? 'warning' : 'onSurface'}
         aria-label={formatTitle(formatSpokenDuration)}
       >
-        {formatTitle(formatDuration)}
+        {preventNumberBreaks(formatTitle(formatDuration))}
       </AppText>
       {isTight && (
         <AppText variant="caption" color="warning">

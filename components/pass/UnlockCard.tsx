@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { useIsBillingAvailable } from '../../lib/billing/useIsBillingAvailable';
 import { findIsland } from '../../lib/islands';
-import { radii, spacing, useIsTextCramped, useTheme } from '../../lib/theme';
+import { radii, spacing, useIsScreenNarrow, useIsTextCramped, useTheme } from '../../lib/theme';
 import { AppText, Button, Card, Icon, IslandSilhouette } from '../ui';
 import { usePassActions } from './usePassActions';
 
@@ -47,6 +47,7 @@ function UnavailableMessage() {
 export function UnlockCard({ islandId }: { islandId: string | null }) {
   const { t } = useTranslation();
   const isCramped = useIsTextCramped();
+  const isNarrow = useIsScreenNarrow();
   const isBillingAvailable = useIsBillingAvailable();
   const { pendingAction, runAction } = usePassActions();
   return (
@@ -60,7 +61,7 @@ export function UnlockCard({ islandId }: { islandId: string | null }) {
             {t('pass.title')}
           </AppText>
         </View>
-        {!isCramped && <Illustration islandId={islandId} />}
+        {!isCramped && !isNarrow && <Illustration islandId={islandId} />}
       </View>
       <View style={styles.benefits}>
         {BENEFITS.map(({ key, icon }) => (

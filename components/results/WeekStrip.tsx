@@ -135,7 +135,7 @@ const styles = StyleSheet.create({
   tile: {
     minWidth: 54,
     alignItems: 'center',
-    paddingHorizontal: 3,
+    paddingHorizontal: 5,
     paddingVertical: 7,
     borderRadius: radii.button,
     borderCurve: 'continuous',

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { useDependencies } from '../../lib/dependencies/appDependencies';
+import { joinDetails } from '../../lib/i18n/joinDetails';
 import { useFormatters } from '../../lib/i18n/useFormatters';
 import { isDeviceOnAzoresTime, type ServiceDate } from '../../lib/timetable/calendar';
 import { getHolidayLabel } from '../../lib/timetable/serviceCalendar';
@@ -12,7 +13,6 @@ export function useDateSubtitle(timetable: Timetable, date: ServiceDate, details
   const { formatDate } = useFormatters();
   const { clock } = useDependencies();
   const timeZoneNote = !isDeviceOnAzoresTime(clock.getEpochMilliseconds()) && t('common.azoresTime');
-  return [formatDate(date, 'long'), getHolidayLabel(timetable, date), ...details, timeZoneNote]
-    .filter(Boolean)
-    .join('\u00A0· ');
+  const parts = [formatDate(date, 'long'), getHolidayLabel(timetable, date), ...details, timeZoneNote];
+  return joinDetails(parts.filter((part) => typeof part === 'string'));
 }

@@ -66,7 +66,11 @@ export function SavedScreen() {
           </View>
         }
         ListEmptyComponent={
-          <EmptyState icon="star" title={t('saved.empty.title')} message={t('saved.empty.message')}>
+          <EmptyState
+            icon="star"
+            title={t('saved.empty.title').replace('. ', '.\n')}
+            message={t('saved.empty.message')}
+          >
             <Button label={t('common.planTrip')} onPress={() => router.navigate('/')} />
           </EmptyState>
         }

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { joinDetails } from '../../lib/i18n/joinDetails';
 import { useFormatters } from '../../lib/i18n/useFormatters';
 import type { ItineraryDetail } from '../../lib/planner/types';
 import type { SavedTrip } from '../../lib/saved-items';
@@ -26,7 +27,10 @@ export function SnapshotView({ trip, snapshot, areTimesHidden, notice, children 
   return (
     <Screen hasBackButton>
       <ScreenScrollView>
-        <ScreenTitle title={formatTripLabel(trip, t)} subtitle={formatDate(trip.date, 'long')} />
+        <ScreenTitle
+          title={formatTripLabel(trip, t)}
+          subtitle={joinDetails([formatDate(trip.date, 'long')])}
+        />
         {!areTimesHidden && <SampleNotice provenance={trip} />}
         {notice}
         <ItineraryTimeline

@@ -26,7 +26,7 @@ export function Notice({ icon, tone = 'warning', title, message, times, action }
   const messageVariant = title === undefined ? 'smallMedium' : 'small';
   return (
     <View style={[styles.notice, { backgroundColor: colors[background] }]}>
-      <View style={styles.body}>
+      <View style={[styles.body, isCramped && styles.fullRow]}>
         {!isCramped && <Icon name={icon} size={18} color={foreground} />}
         <View aria-live="polite" style={styles.text}>
           {title !== undefined && (
@@ -61,6 +61,7 @@ const styles = StyleSheet.create({
     borderRadius: radii.button,
     borderCurve: 'continuous',
   },
-  body: { flexGrow: 1, flexBasis: 170, flexDirection: 'row', alignItems: 'center', gap: 10 },
+  body: { flexGrow: 1, flexBasis: 150, flexDirection: 'row', alignItems: 'center', gap: 10 },
+  fullRow: { flexBasis: '100%' },
   text: { flex: 1 },
 });

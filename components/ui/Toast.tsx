@@ -37,14 +37,9 @@ function ToastView({ toast, onDismiss }: { toast: ToastOptions; onDismiss(): voi
   const isCramped = useIsTextCramped();
   const { message, isError, action } = toast;
   return (
-    <Animated.View
-      entering={FadeInDown.duration(180)}
-      style={[
-        styles.position,
-        { bottom: insets.bottom + (isCramped ? CRAMPED_BOTTOM_OFFSET : BOTTOM_OFFSET) },
-      ]}
-    >
-      <View
+    <View style={[styles.position, { top: insets.top, bottom: insets.bottom }]}>
+      <Animated.View
+        entering={FadeInDown.duration(180)}
         style={[
           styles.toast,
           !isCramped && styles.inline,
@@ -79,8 +74,9 @@ function ToastView({ toast, onDismiss }: { toast: ToastOptions; onDismiss(): voi
             </AppText>
           </Touchable>
         )}
-      </View>
-    </Animated.View>
+      </Animated.View>
+      <View style={[styles.spacer, { height: isCramped ? CRAMPED_BOTTOM_OFFSET : BOTTOM_OFFSET }]} />
+    </View>
   );
 }
 
@@ -111,7 +107,15 @@ export function ToastProvider({ children }: { children: ReactNode }) {
 }
 
 const styles = StyleSheet.create({
-  position: { position: 'absolute', left: spacing.screenMargin, right: spacing.screenMargin },
+  position: {
+    position: 'absolute',
+    left: spacing.screenMargin,
+    right: spacing.screenMargin,
+    justifyContent: 'flex-end',
+    pointerEvents: 'box-none',
+  },
+  // Shrinks when a long message at large text needs the whole screen.
+  spacer: { flexShrink: 1, pointerEvents: 'none' },
   toast: {
     minHeight: 52,
     paddingHorizontal: spacing.lg,

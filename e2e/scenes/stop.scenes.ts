@@ -5,7 +5,7 @@ const STOP_URL = '/stop?islandId=pico&stopId=sao-mateus';
 
 async function openStop({ app, page, t }: SceneContext, options: LaunchOptions = {}): Promise<void> {
   await app.open({ url: STOP_URL, ...options });
-  await expect(page.getByRole('button', { name: t('stop.planFrom') })).toBeVisible();
+  await expect(page.getByRole('button', { name: t('stop.planFrom'), exact: true })).toBeVisible();
 }
 
 export const scenes: Scene[] = [

@@ -10,5 +10,6 @@ export {
   textVariants,
   type TextVariant,
 } from './tokens';
+export { useIsScreenNarrow } from './useIsScreenNarrow';
 export { useIsTextCramped } from './useIsTextCramped';
 export { useTheme } from './useTheme';

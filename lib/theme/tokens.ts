@@ -57,7 +57,7 @@ const MAX_FONT_SIZE = 40;
 /** Text that does not scroll grows less, so that it leaves room for the content. */
 const FIXED_TEXT_MAX_SCALES: Partial<Record<TextVariant, number>> = {
   sheetTitle: 1.4,
-  mapCredit: 1.2,
+  mapCredit: 1.1,
   tabLabel: 1.1,
 };
 

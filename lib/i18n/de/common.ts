@@ -38,7 +38,7 @@ export const common: Translations['common'] = {
   },
   dateField: 'Datum: {{date}}',
   timeField: 'Uhrzeit: {{time}}',
-  sampleNotice: 'Beispielfahrplan, nicht für Reisen geeignet',
+  sampleNotice: 'Beispielfahrplan, nicht für Reisen',
   timeLegend: 'Fett gedruckte Zeiten sind offiziell. Zeiten mit ~ sind geschätzt.',
   confirmNote: 'Lass dir wichtige Fahrten vom Betreiber bestätigen',
   validity: {

@@ -4,7 +4,7 @@ export const saved: Translations['saved'] = {
   writeFailed: 'Das Speichern ist fehlgeschlagen. Gib Speicherplatz frei und versuche es erneut.',
   empty: {
     title: 'Noch nichts gemerkt. Plane eine Fahrt, um sie dir zu merken.',
-    message: 'Gemerkte Fahrten und Orte sind offline nutzbar.',
+    message: 'Gemerkte Fahrten und Haltestellen mit Stern sind offline nutzbar.',
   },
   sections: {
     trips: 'Fahrten',

@@ -2,7 +2,7 @@ export const saved = {
   writeFailed: 'That could not be saved. Free up some space on your phone and try again.',
   empty: {
     title: 'Nothing saved yet. Plan a trip to save it.',
-    message: 'Saved trips and places work offline.',
+    message: 'Saved trips and starred stops work offline.',
   },
   sections: {
     trips: 'Trips',

@@ -4,7 +4,7 @@ export const saved: Translations['saved'] = {
   writeFailed: 'Não foi possível guardar. Liberte espaço no telemóvel e tente de novo.',
   empty: {
     title: 'Ainda não guardou nada. Planeie uma viagem para a guardar.',
-    message: 'As viagens e os locais guardados funcionam offline.',
+    message: 'As viagens guardadas e as paragens com estrela funcionam offline.',
   },
   sections: {
     trips: 'Viagens',
