@@ -32,7 +32,7 @@ test('visitor: learns what happens after missing a transfer', async ({ app, page
 
   await expect(page.getByText('Change · wait 2 h')).toBeVisible();
   await expect(
-    page.getByText('If you miss it, the next way leaves at 13:35 and arrives at ~14:27.'),
+    page.getByText('If you miss it, the next connection leaves at 13:35 and arrives at ~14:27.'),
   ).toBeVisible();
   await expect(page.getByRole('link', { name: /utcpico\.pt/ })).toBeVisible();
 });

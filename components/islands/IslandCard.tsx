@@ -36,7 +36,7 @@ function useDetailLines({ island, manifestStatus }: IslandCardProps): DetailLine
   if (!covered) return [{ text: t('islands.notCovered') }];
   if (!dataset) {
     if (manifestStatus === 'loading') return [];
-    return [{ text: island.isUnpublished ? t('islands.notAvailable') : t('islands.needsConnection') }];
+    return [{ text: island.isUnpublished ? t('islands.notAvailable') : t('islands.notDownloaded') }];
   }
 
   const routeCount = t('common.routeCount', { count: dataset.routeCount });

@@ -113,7 +113,7 @@ describe('Day trips', () => {
 
     expect(
       screen.getByRole('button', {
-        name: 'Lajes do Pico. 6 hours 49 minutes there. Out: Leaves 10:00, arrives about 11:01. Last way back: Leaves 17:50, arrives 18:45',
+        name: 'Lajes do Pico. 6 hours 49 minutes there. Out: Leaves 10:00, arrives about 11:01. Last return: Leaves 17:50, arrives 18:45',
       }),
     ).toBeOnTheScreen();
   });

@@ -9,7 +9,7 @@ export const islands: Translations['islands'] = {
   downloaded: 'Geladen',
   active: 'Deine Insel',
   download: '{{island}} laden',
-  needsConnection: 'Zum Laden online gehen',
+  notDownloaded: 'Noch nicht geladen',
   notAvailable: 'Fahrplan noch nicht verfügbar',
   notCovered: 'Noch nicht enthalten',
   notCoveredMessage: '{{island}}: noch nicht enthalten',

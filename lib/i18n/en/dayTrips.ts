@@ -12,7 +12,7 @@ export const dayTrips = {
   },
   stay: '{{duration}} there',
   outward: 'Out',
-  lastReturn: 'Last way back',
+  lastReturn: 'Last return',
   outwardSection: 'Getting there',
   returnSection: 'Last bus back',
   returnBySection: 'Last bus to be back by {{time}}',

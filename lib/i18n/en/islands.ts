@@ -7,7 +7,7 @@ export const islands = {
   downloaded: 'Downloaded',
   active: 'Your island',
   download: 'Download {{island}}',
-  needsConnection: 'Connect to download',
+  notDownloaded: 'Not downloaded yet',
   notAvailable: 'Timetable not available yet',
   notCovered: 'Not covered yet',
   notCoveredMessage: '{{island}}: Not covered yet',

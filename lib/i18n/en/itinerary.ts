@@ -6,7 +6,7 @@ export const itinerary = {
     wait: 'Change · wait {{duration}}',
     tight: 'Change · only {{duration}} to spare',
     tightWarning: 'This relies on an estimated time, so you could miss it.',
-    fallback: 'If you miss it, the next way leaves at {departure} and arrives at {arrival}.',
+    fallback: 'If you miss it, the next connection leaves at {departure} and arrives at {arrival}.',
     noFallback: 'If you miss it, there is no later bus to your destination that day.',
   },
   distantStop: {

@@ -33,7 +33,7 @@ export const results = {
     noneLeft: 'No later bus returns to {{origin}} on this day.',
     beforeArrival: 'That is before you could get there.',
     walk: 'Allow {{duration}} to walk to the stop.',
-    indirect: 'It takes {{duration}}, with {{transfers}}.',
+    indirect: 'The way back takes {{duration}}, with {{transfers}}.',
     lastDirect: 'The last direct bus leaves at {direct}.',
     arrival: 'Arrives in {{origin}} at {arrival}.',
     previous: 'The one before it leaves at {previous}.',

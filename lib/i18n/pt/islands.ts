@@ -9,7 +9,7 @@ export const islands: Translations['islands'] = {
   downloaded: 'Transferida',
   active: 'A sua ilha',
   download: 'Transferir {{island}}',
-  needsConnection: 'Precisa de Internet',
+  notDownloaded: 'Ainda não transferida',
   notAvailable: 'Horário ainda não disponível',
   notCovered: 'Ainda sem cobertura',
   notCoveredMessage: '{{island}}: ainda sem cobertura',
