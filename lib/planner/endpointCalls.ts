@@ -25,7 +25,7 @@ function listEndpointCalls(
   endpoint: Endpoint,
   callsByStop: number[][],
   step: 1 | -1,
-  getLastRow: (candidate: EndpointCall, keptCalls: EndpointCall[]) => number,
+  getLastRow: (candidate: EndpointCall, patternCalls: EndpointCall[]) => number,
 ): EndpointCalls {
   const candidates: EndpointCall[] = [];
   endpoint.linkByStopIndex.forEach((link) => {
@@ -38,15 +38,15 @@ function listEndpointCalls(
   const byPattern = new Map<number, EndpointCall[]>();
   const all = candidates.filter((candidate) => {
     const firstCall = network.firstCalls[candidate.call];
-    const keptCalls = byPattern.get(firstCall);
-    if (!keptCalls) {
+    const patternCalls = byPattern.get(firstCall);
+    if (!patternCalls) {
       byPattern.set(firstCall, [candidate]);
       return true;
     }
-    if (candidate.link.rank > keptCalls[keptCalls.length - 1].link.rank) return false;
-    candidate.lastRow = getLastRow(candidate, keptCalls);
+    if (candidate.link.rank > patternCalls[patternCalls.length - 1].link.rank) return false;
+    candidate.lastRow = getLastRow(candidate, patternCalls);
     if (candidate.lastRow < network.firstRows[candidate.call]) return false;
-    keptCalls.push(candidate);
+    patternCalls.push(candidate);
     return true;
   });
   return { all, byPattern };
