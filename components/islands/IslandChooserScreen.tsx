@@ -4,29 +4,20 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useIslands } from '../../lib/datasets';
 import { radii, spacing, useTheme } from '../../lib/theme';
-import { AppText, Footnote, HeroScrollView, IconButton, useGoBack } from '../ui';
+import { AppText, Footnote, HeroCloseButton, HeroScrollView } from '../ui';
 import { IslandCard } from './IslandCard';
 import { NetworkStatusBanner } from './NetworkStatusBanner';
 import { useIslandSelection } from './useIslandSelection';
 
 function ChooserHero({ canClose }: { canClose: boolean }) {
   const { t } = useTranslation();
-  const goBack = useGoBack();
   return (
     <View style={styles.hero}>
       <View style={styles.heroTopRow}>
         <AppText variant="overline" color="heroAccent" style={styles.fill}>
           {t('islands.eyebrow')}
         </AppText>
-        {canClose && (
-          <IconButton
-            icon="close"
-            label={t('common.close')}
-            color="onHero"
-            background="heroSurface"
-            onPress={goBack}
-          />
-        )}
+        {canClose && <HeroCloseButton />}
       </View>
       <AppText role="heading" variant="display" color="onHero" style={styles.heroTitle}>
         {t('islands.title')}

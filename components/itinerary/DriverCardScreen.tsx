@@ -6,13 +6,12 @@ import { getRouteLineColor, spacing, useTheme } from '../../lib/theme';
 import {
   AppText,
   Card,
+  HeroCloseButton,
   HeroScrollView,
-  IconButton,
   NotFoundScreen,
   RouteBadge,
   SampleNotice,
   SectionLabel,
-  useGoBack,
   useScreenContentStyle,
 } from '../ui';
 import type { PlannedItinerary } from './ItineraryGate';
@@ -34,7 +33,6 @@ export function DriverCardScreen({
 }: PlannedItinerary & { legIndex: number }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const goBack = useGoBack();
   const contentStyle = useScreenContentStyle();
   const leg = describeItinerary(timetable, query, itinerary).legs[legIndex];
   if (leg?.type !== 'bus') return <NotFoundScreen />;
@@ -47,13 +45,7 @@ export function DriverCardScreen({
     <View style={styles.hero}>
       <View style={styles.topRow}>
         <RouteBadge route={leg.route} isLarge />
-        <IconButton
-          icon="close"
-          label={t('common.close')}
-          color="onHero"
-          background="heroSurface"
-          onPress={goBack}
-        />
+        <HeroCloseButton />
       </View>
       <AppText variant="headline" color="onHeroMuted" accessibilityLanguage="pt-PT">
         {REQUEST_TEXT}

@@ -11,7 +11,7 @@ import {
   isWithinWalk,
   selectCatchableReturns,
 } from '../../lib/planner';
-import { getDurationMinutes, hasBusLeg, isWholeDayQuery } from '../../lib/planner/itineraryTimes';
+import { getDurationMinutes, hasBusLeg, isUntimedWalk } from '../../lib/planner/itineraryTimes';
 import type { ItineraryDetail } from '../../lib/planner/types';
 import { formatPairTitle } from '../results/formatPairTitle';
 import { formatTransferSummary } from '../results/formatTransferSummary';
@@ -140,7 +140,7 @@ export function ItineraryView({ title, notice, isSaved, ...planned }: ItineraryV
           detail={detail}
           islandId={island.id}
           date={query.date}
-          areTimesHidden={!hasBusLeg(itinerary) && isWholeDayQuery(query)}
+          areTimesHidden={isUntimedWalk(itinerary, query)}
           renderTransfer={(legIndex) => <TransferAdvice {...planned} legIndex={legIndex} />}
         />
         {hasBusLeg(itinerary) && (

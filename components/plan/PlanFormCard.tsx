@@ -1,11 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { useDependencies } from '../../lib/dependencies/appDependencies';
+import { useIsDeviceOnAzoresTime } from '../../lib/clock/useIsDeviceOnAzoresTime';
 import { usePlanForm } from '../../lib/plan-form/PlanFormProvider';
 import { PLAN_MODES } from '../../lib/planner/types';
 import { spacing } from '../../lib/theme';
-import { isDeviceOnAzoresTime } from '../../lib/timetable/calendar';
 import { formatClockTime } from '../../lib/timetable/clockTime';
 import { Button, Card, DateField, Divider, Footnote, IconButton, SegmentedControl, TimeField } from '../ui';
 import { LocationField } from './LocationField';
@@ -16,7 +15,7 @@ const PICKER_START_MINUTES = { departAfter: 9 * 60, arriveBy: 18 * 60 };
 
 export function PlanFormCard({ actions }: { actions: PlanActions }) {
   const { t } = useTranslation();
-  const { clock } = useDependencies();
+  const isOnAzoresTime = useIsDeviceOnAzoresTime();
   const { form, updateForm } = usePlanForm();
   const { now, schedule, timetable, openSearch, submitForm } = actions;
   const hasCustomSchedule = form.date !== null || form.timeMinutes !== null;
@@ -62,7 +61,7 @@ export function PlanFormCard({ actions }: { actions: PlanActions }) {
           style={styles.timeField}
         />
       </View>
-      {!isDeviceOnAzoresTime(clock.getEpochMilliseconds()) && (
+      {!isOnAzoresTime && (
         <Footnote>{t('plan.azoresTimeNote', { time: formatClockTime(now.minutes) })}</Footnote>
       )}
       <Button label={t('plan.submit')} onPress={submitForm} style={styles.submit} />

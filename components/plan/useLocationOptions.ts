@@ -15,7 +15,6 @@ import {
 } from '../../lib/search';
 import { useSettings } from '../../lib/settings/useSettings';
 import { isSameLocation } from '../../lib/timetable/locationRef';
-import { resolveLocation } from '../../lib/timetable/resolveLocation';
 import type { IconName } from '../ui';
 import { LOCATION_ICONS } from './locationIcons';
 
@@ -66,7 +65,7 @@ export function useLocationOptions(searchText: string, limit: number) {
     const savedOptions = savedPlaces
       .filter(({ place }) => isBlank || matchesWordPrefixes(searchText, `${place.label} ${place.name}`))
       .slice(0, limit)
-      .map(({ place, location }): LocationOption => {
+      .map(({ place, location, kind }): LocationOption => {
         const subtitleParts = [
           t('plan.locationType.saved'),
           place.label !== place.name && place.name,
@@ -76,12 +75,7 @@ export function useLocationOptions(searchText: string, limit: number) {
           location: { ref: location, name: place.name },
           title: place.label,
           subtitle: subtitleParts.filter(Boolean).join(' · '),
-          icon: LOCATION_ICONS[
-            resolveLocation(
-              timetables.find(({ island }) => island.id === place.islandId)!,
-              location,
-            )!.kind
-          ],
+          icon: LOCATION_ICONS[kind],
         };
       });
 

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import type { LayoutChangeEvent, LayoutRectangle } from 'react-native';
 
 import { createItineraryLink } from '../../lib/navigation/links';
-import { hasBusLeg, isWholeDayQuery } from '../../lib/planner/itineraryTimes';
+import { isUntimedWalk } from '../../lib/planner/itineraryTimes';
 import { getDayOffset } from '../../lib/timetable/clockTime';
 import { Button, Footnote } from '../ui';
 import { ItineraryCard } from './ItineraryCard';
@@ -49,7 +49,7 @@ export function ItineraryList({ onLatestLayout, ...input }: ItineraryListProps) 
           key={itinerary.id}
           timetable={timetable}
           itinerary={itinerary}
-          isUntimed={!hasBusLeg(itinerary) && isWholeDayQuery(query)}
+          isUntimed={isUntimedWalk(itinerary, query)}
           badges={listBadges(itinerary)}
           onPress={() => router.push(createItineraryLink(query, itinerary.id, { isReturn }))}
           onLayout={itinerary === latestItinerary ? reportLatestLayout : undefined}

@@ -1,14 +1,13 @@
 import { useRouter } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { useAzoresNow } from '../../lib/clock/useAzoresNow';
 import { useFormatters } from '../../lib/i18n/useFormatters';
 import { createResultsLink } from '../../lib/navigation/links';
 import type { PlanQuery } from '../../lib/planner/types';
-import { spacing, useIsTextCramped } from '../../lib/theme';
 import { resolveLocation } from '../../lib/timetable/resolveLocation';
-import { AppText, Icon, IconCircle, Notice, TimeSentence, TouchableCard } from '../ui';
+import { HeroCardHeader, Notice, TimeSentence, TouchableCard } from '../ui';
 import { describeReturns, type ReturnOptions } from './describeReturns';
 
 export function ReturnCard(options: ReturnOptions) {
@@ -16,7 +15,6 @@ export function ReturnCard(options: ReturnOptions) {
   const { t } = useTranslation();
   const router = useRouter();
   const now = useAzoresNow();
-  const isCramped = useIsTextCramped();
   const { formatDuration, formatSpokenDuration, formatSpokenSentence } = useFormatters();
 
   if (returnItineraries.length === 0) {
@@ -44,16 +42,12 @@ export function ReturnCard(options: ReturnOptions) {
       onPress={() => router.push(createResultsLink(returnQuery, { isReturn: true }))}
       style={styles.card}
     >
-      <View style={styles.header}>
-        {!isCramped && <IconCircle name="return-down-back" tone="hero" />}
-        <View style={styles.title}>
-          <AppText variant="overline" color="heroAccent">
-            {t('results.return.eyebrow')}
-          </AppText>
-          <TimeSentence variant="subheading" color="onHero" template={title} times={times} />
-        </View>
-        <Icon name="chevron-forward" size={18} color="onHero" />
-      </View>
+      <HeroCardHeader
+        icon="return-down-back"
+        eyebrow={t('results.return.eyebrow')}
+        template={title}
+        times={times}
+      />
       <TimeSentence variant="small" color="onHeroMuted" template={detail} times={times} />
     </TouchableCard>
   );
@@ -61,6 +55,4 @@ export function ReturnCard(options: ReturnOptions) {
 
 const styles = StyleSheet.create({
   card: { gap: 10 },
-  header: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  title: { flex: 1 },
 });

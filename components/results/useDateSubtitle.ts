@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 
-import { useDependencies } from '../../lib/dependencies/appDependencies';
+import { useIsDeviceOnAzoresTime } from '../../lib/clock/useIsDeviceOnAzoresTime';
 import { joinDetails } from '../../lib/i18n/joinDetails';
 import { useFormatters } from '../../lib/i18n/useFormatters';
-import { isDeviceOnAzoresTime, type ServiceDate } from '../../lib/timetable/calendar';
+import { type ServiceDate } from '../../lib/timetable/calendar';
 import { getHolidayLabel } from '../../lib/timetable/serviceCalendar';
 import type { Timetable } from '../../lib/timetable/timetable';
 
@@ -11,8 +11,8 @@ import type { Timetable } from '../../lib/timetable/timetable';
 export function useDateSubtitle(timetable: Timetable, date: ServiceDate, details: readonly string[]): string {
   const { t } = useTranslation();
   const { formatDate } = useFormatters();
-  const { clock } = useDependencies();
-  const timeZoneNote = !isDeviceOnAzoresTime(clock.getEpochMilliseconds()) && t('common.azoresTime');
+  const isOnAzoresTime = useIsDeviceOnAzoresTime();
+  const timeZoneNote = !isOnAzoresTime && t('common.azoresTime');
   const parts = [formatDate(date, 'long'), getHolidayLabel(timetable, date), ...details, timeZoneNote];
   return joinDetails(parts.filter((part) => typeof part === 'string'));
 }

@@ -1,7 +1,7 @@
 import { useRouter } from 'expo-router';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { useAzoresNow } from '../../lib/clock/useAzoresNow';
 import { useInstalledTimetables } from '../../lib/datasets';
@@ -11,9 +11,8 @@ import { useSavedTrips, type SavedTrip } from '../../lib/saved-items';
 import { getArrival, getDeparture } from '../../lib/saved-items/snapshot';
 import { summarizeSavedTrip, type SavedTripSummary } from '../../lib/saved-items/tripResolution';
 import { isTripOnDate, selectCurrentTrip } from '../../lib/saved-items/tripSchedule';
-import { spacing, useIsTextCramped } from '../../lib/theme';
 import { countMinutesUntil, type AzoresTime } from '../../lib/timetable/calendar';
-import { AppText, Icon, IconCircle, TimeSentence, TouchableCard } from '../ui';
+import { AppText, HeroCardHeader, TouchableCard } from '../ui';
 import { formatTripLabel } from './formatTripLabel';
 import { listTripWarnings, TripTimes, useSpokenTripTimes } from './TripTimes';
 
@@ -27,7 +26,6 @@ function CountdownCard({ trip, summary, now }: CountdownCardProps) {
   const { t } = useTranslation();
   const { formatDuration, formatSpokenDuration, formatSpokenSentence } = useFormatters();
   const router = useRouter();
-  const isTextCramped = useIsTextCramped();
   const tripLabel = formatTripLabel(trip, t);
   const tripTimes = { detail: summary.detail, warnings: listTripWarnings(summary, t) };
   const spokenTimes = useSpokenTripTimes(tripTimes);
@@ -51,21 +49,13 @@ function CountdownCard({ trip, summary, now }: CountdownCardProps) {
       label={`${t('saved.today.heading')}: ${tripLabel}, ${spokenHeadline}, ${spokenTimes}`}
       onPress={() => router.push(createSavedTripLink(trip.id))}
     >
-      <View style={styles.header}>
-        {!isTextCramped && <IconCircle name="star" tone="hero" />}
-        <View style={styles.title}>
-          <AppText variant="overline" color="heroAccent">
-            {t('saved.today.heading')}
-          </AppText>
-          <TimeSentence
-            variant="subheading"
-            color="onHero"
-            template={formatHeadline(formatDuration)}
-            times={times}
-          />
-        </View>
-        <Icon name="chevron-forward" size={18} color="onHero" />
-      </View>
+      <HeroCardHeader
+        icon="star"
+        eyebrow={t('saved.today.heading')}
+        template={formatHeadline(formatDuration)}
+        times={times}
+        style={styles.header}
+      />
       <AppText variant="small" color="onHeroMuted">
         {tripLabel}
       </AppText>
@@ -97,6 +87,5 @@ export function TodayTripCard() {
 }
 
 const styles = StyleSheet.create({
-  header: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, marginBottom: 10 },
-  title: { flex: 1 },
+  header: { marginBottom: 10 },
 });

@@ -4,17 +4,12 @@ import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';
 
 import { useAzoresNow } from '../../lib/clock/useAzoresNow';
-import { useDependencies } from '../../lib/dependencies/appDependencies';
+import { useIsDeviceOnAzoresTime } from '../../lib/clock/useIsDeviceOnAzoresTime';
 import { useFormatters } from '../../lib/i18n/useFormatters';
 import { createStopMapLink } from '../../lib/navigation/links';
 import type { NamedLocation } from '../../lib/plan-form/PlanFormProvider';
 import { spacing } from '../../lib/theme';
-import {
-  isDeviceOnAzoresTime,
-  isWithinValidity,
-  resolveVisibleDate,
-  type ServiceDate,
-} from '../../lib/timetable/calendar';
+import { isWithinValidity, resolveVisibleDate, type ServiceDate } from '../../lib/timetable/calendar';
 import type { LocationRef } from '../../lib/timetable/locationRef';
 import { resolveLocation } from '../../lib/timetable/resolveLocation';
 import type { Timetable } from '../../lib/timetable/timetable';
@@ -48,7 +43,7 @@ interface StopDetailProps {
 function StopDetail({ timetable, location, initialDate }: StopDetailProps) {
   const { t } = useTranslation();
   const { formatDate } = useFormatters();
-  const { clock } = useDependencies();
+  const isOnAzoresTime = useIsDeviceOnAzoresTime();
   const router = useRouter();
   const now = useAzoresNow();
   const { island, provenance } = timetable;
@@ -74,7 +69,7 @@ function StopDetail({ timetable, location, initialDate }: StopDetailProps) {
   }
 
   const subtitleParts = [t('stop.subtitle', { island: island.name })];
-  if (!isDeviceOnAzoresTime(clock.getEpochMilliseconds())) subtitleParts.push(t('common.azoresTime'));
+  if (!isOnAzoresTime) subtitleParts.push(t('common.azoresTime'));
 
   const header = (
     <View style={styles.header}>

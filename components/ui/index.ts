@@ -7,6 +7,7 @@ export { Card, TouchableCard, useCardShadow } from './Card';
 export { DayTypeSwitch } from './DayTypeSwitch';
 export { Divider } from './Divider';
 export { EmptyState } from './EmptyState';
+export { HeroCardHeader, HeroCloseButton } from './HeroParts';
 export { HeroScrollView } from './HeroScrollView';
 export { Icon, type IconName } from './Icon';
 export { IconButton } from './IconButton';

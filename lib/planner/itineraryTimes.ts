@@ -29,3 +29,8 @@ export function getBoardingTime(itinerary: Itinerary): ScheduledTime {
 export function isWholeDayQuery({ timeMinutes, mode }: PlanQuery): boolean {
   return timeMinutes === (mode === 'departAfter' ? 0 : MINUTES_PER_DAY - 1);
 }
+
+/** True for a walk-only answer to a whole-day query, whose clock times mean nothing. */
+export function isUntimedWalk(itinerary: Itinerary, query: PlanQuery): boolean {
+  return !hasBusLeg(itinerary) && isWholeDayQuery(query);
+}

@@ -3,6 +3,7 @@ import { useMemo, useSyncExternalStore } from 'react';
 import { useAppStores } from '../app-state/appStores';
 import { useDependencies } from '../dependencies/appDependencies';
 import type { LocationRef } from '../timetable/locationRef';
+import { resolveLocation, type ResolvedLocation } from '../timetable/resolveLocation';
 import type { Timetable } from '../timetable/timetable';
 import { createSavedPlace } from './createSavedItems';
 import { isSavedPlaceAt, relinkSavedPlace } from './relinking';
@@ -11,6 +12,7 @@ import type { SavedPlace } from './savedItemSchemas';
 interface LinkedSavedPlace {
   place: SavedPlace;
   location: LocationRef;
+  kind: ResolvedLocation['kind'];
 }
 
 /** Every action rejects, and changes nothing, when its write fails. */
@@ -41,7 +43,7 @@ export function useLinkedSavedPlaces(timetables: readonly Timetable[]): LinkedSa
       places.flatMap((place) => {
         const timetable = timetables.find(({ island }) => island.id === place.islandId);
         const location = timetable && relinkSavedPlace(timetable, place);
-        return location ? [{ place, location }] : [];
+        return location ? [{ place, location, kind: resolveLocation(timetable, location)!.kind }] : [];
       }),
     [places, timetables],
   );
